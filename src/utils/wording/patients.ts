@@ -1,0 +1,12 @@
+import type { PatientDetails } from '../../types/records';
+import { t } from '../i18n';
+import { joinPhrases } from './phrases';
+
+/** "ICU · 20417 · 24 y · F", leaving out what is not recorded. */
+export function describePatient({ identifierNote, ageYears, sex }: PatientDetails): string {
+  return joinPhrases([
+    identifierNote,
+    ageYears !== null && t('patient.age', { value: ageYears }),
+    sex,
+  ]);
+}
