@@ -6,6 +6,8 @@ const untranspiledPackages = [
   'lucide-react-native',
   'd3-[^/]+',
   'internmap',
+  'lineclip',
+  'react-error-boundary',
 ];
 
 module.exports = {

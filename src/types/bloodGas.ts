@@ -81,6 +81,8 @@ export type DeltaReading =
   | 'addedAlkalosis';
 
 export interface AnionGapStep {
+  naMmol: number;
+  clMmol: number;
   anionGap: number;
   agCorrected: number | null;
   /** `agCorrected` where albumin is given, else `anionGap`. Every verdict uses this value. */

@@ -50,6 +50,8 @@ export function assessAnionGap(
   const addedDisorders = disorders.filter(disorder => !flaggedDisorders.includes(disorder));
 
   return {
+    naMmol,
+    clMmol,
     anionGap,
     agCorrected,
     effectiveGap,

@@ -17,6 +17,7 @@ import {
   isMetabolic,
 } from './disorders';
 import {
+  ACCEPTED_PACO2_DEVIATION,
   calculateExpectedHco3,
   calculateExpectedPaco2,
   EXPECTED_PACO2_TOLERANCE,
@@ -43,8 +44,7 @@ function assessMetabolicDisorder(
     min: midpoint - EXPECTED_PACO2_TOLERANCE,
     max: midpoint + EXPECTED_PACO2_TOLERANCE,
   };
-  // The extra 0.5 accepts a PaCO2 that is displayed on the edge of the range: 28.4 against 24–28.
-  const isExpected = roundTo(Math.abs(paco2 - midpoint), 1) < EXPECTED_PACO2_TOLERANCE + 0.5;
+  const isExpected = roundTo(Math.abs(paco2 - midpoint), 1) < ACCEPTED_PACO2_DEVIATION;
   const addedDisorder = isExpected ? null : DISORDER_BY_PACO2_LEVEL[getLevel(paco2, expectedPaco2)];
 
   return {

@@ -38,6 +38,9 @@ export function calculateExpectedAa(ageYears: number): number {
 
 export const EXPECTED_PACO2_TOLERANCE = 2;
 
+/** The extra 0.5 accepts a PaCO2 that is displayed on the edge of its range: 28.4 against 24–28. */
+export const ACCEPTED_PACO2_DEVIATION = EXPECTED_PACO2_TOLERANCE + 0.5;
+
 /** Expected PaCO2 = slope × (HCO3 − hco3Offset) + intercept. */
 export const METABOLIC_RULES = {
   metabolicAcidosis: { slope: 1.5, hco3Offset: 0, intercept: 8 }, // Winters
