@@ -1,6 +1,6 @@
 import type { BloodGasInput } from '../../types/bloodGas';
 import type { Draft, FieldError, FieldName, FieldValidation } from '../../types/entry';
-import { mapFields } from './fieldRules';
+import { FIELD_NAMES, mapFields } from './fieldRules';
 import { isIncomplete, validateField } from './validateField';
 
 /** An exact value is not validated again, so a valid value stays valid after a unit switch. */
@@ -23,27 +23,25 @@ export function getVisibleError(draft: Draft, field: FieldName): FieldError | nu
 
 /** Returns the draft as engine input, or null if any field is invalid. */
 export function validateEntry(draft: Draft): BloodGasInput | null {
-  const fields = mapFields(field => validateDraftField(draft, field));
-  const { pH, paco2, fio2, barometric } = fields;
-  if (
-    Object.values(fields).some(({ error }) => error) ||
-    pH.value === null ||
-    paco2.value === null ||
-    fio2.value === null ||
-    barometric.value === null
-  ) {
-    return null;
-  }
+  const hasError = FIELD_NAMES.some(field => validateDraftField(draft, field).error);
+  return hasError ? null : readValidFields(draft);
+}
+
+/** For live previews: treats an invalid optional field as absent. */
+export function readValidFields(draft: Draft): BloodGasInput | null {
+  const values = mapFields(field => validateDraftField(draft, field).value);
+  const { pH, paco2, fio2, barometric } = values;
+  if (pH === null || paco2 === null || fio2 === null || barometric === null) return null;
 
   return {
-    pH: pH.value,
-    paco2MmHg: paco2.value,
-    pao2MmHg: fields.pao2.value,
-    fio2: fio2.value,
-    barometricMmHg: barometric.value,
-    naMmol: fields.na.value,
-    clMmol: fields.cl.value,
-    albuminGdl: fields.albumin.value,
-    ageYears: fields.age.value,
+    pH,
+    paco2MmHg: paco2,
+    pao2MmHg: values.pao2,
+    fio2,
+    barometricMmHg: barometric,
+    naMmol: values.na,
+    clMmol: values.cl,
+    albuminGdl: values.albumin,
+    ageYears: values.age,
   };
 }

@@ -1,5 +1,5 @@
 import { clipPolygon, clipPolyline } from 'lineclip';
-import type { Box, Point } from '../../types/plots';
+import type { Box } from '../../types/plots';
 import type { Measurements, PressureUnit } from '../../types/records';
 import { BASELINE, NORMAL_RANGES } from '../bloodGas/thresholds';
 import { t } from '../i18n';

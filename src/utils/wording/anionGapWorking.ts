@@ -15,7 +15,7 @@ export function describeAnionGapWorking(view: GasView): WorkingRow[] {
     return [t('working.gap.title'), t('working.delta.title')].map(title => ({
       title,
       lines: [],
-      prompt: t('prompts.electrolytes'),
+      prompt: describeMissingElectrolytes(view),
     }));
   }
   return compact([
@@ -23,6 +23,11 @@ export function describeAnionGapWorking(view: GasView): WorkingRow[] {
     describeDeltaRatio(step, view),
     describeCorrectedHco3(step, view),
   ]);
+}
+
+export function describeMissingElectrolytes({ input }: GasView): string {
+  if (input.naMmol !== null) return t('prompts.cl');
+  return t(input.clMmol === null ? 'prompts.electrolytes' : 'prompts.na');
 }
 
 /** The verdict goes on the gap that the rules use: the corrected one, where there is one. */

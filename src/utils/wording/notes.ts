@@ -1,13 +1,18 @@
 import type { BloodGasResult, NoteId } from '../../types/bloodGas';
 import { t } from '../i18n';
 
-const OXYGEN_NOTE_IDS: NoteId[] = ['possiblyVenous', 'hyperoxia'];
+const NOTES_BY_TOPIC: Record<'anionGap' | 'oxygen', NoteId[]> = {
+  anionGap: ['hiddenAcidosis', 'albuminHidesGap', 'negativeGap', 'lowGap'],
+  oxygen: ['possiblyVenous', 'hyperoxia'],
+};
 
-/** Leaves out `acuteNotExcluded`, which is part of the summary. */
-export function describeNotes({ notes }: Pick<BloodGasResult, 'notes'>): string[] {
-  return notes.filter(noteId => noteId !== 'acuteNotExcluded').map(noteId => t(`notes.${noteId}`));
-}
-
-export function describeOxygenNotes({ notes }: BloodGasResult): string[] {
-  return describeNotes({ notes: notes.filter(noteId => OXYGEN_NOTE_IDS.includes(noteId)) });
+/** Words the notes on `topic`, or all of them. `acuteNotExcluded` belongs to the summary instead. */
+export function describeNotes(
+  { notes }: BloodGasResult,
+  topic?: keyof typeof NOTES_BY_TOPIC,
+): string[] {
+  return notes
+    .filter(noteId => noteId !== 'acuteNotExcluded')
+    .filter(noteId => !topic || NOTES_BY_TOPIC[topic].includes(noteId))
+    .map(noteId => t(`notes.${noteId}`));
 }

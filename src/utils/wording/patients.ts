@@ -10,3 +10,8 @@ export function describePatient({ identifierNote, ageYears, sex }: PatientDetail
     sex,
   ]);
 }
+
+/** "Bed 4 · ICU". The note tells apart two patients with one label. */
+export function identifyPatient({ label, identifierNote }: PatientDetails): string {
+  return joinPhrases([label, identifierNote]);
+}

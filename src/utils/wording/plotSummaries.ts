@@ -8,15 +8,10 @@ import { describeDiagnosis } from './diagnosis';
 import { appendUnit, formatPressureWithUnit } from './phrases';
 import { formatHco3, formatInput, formatPaco2, formatPao2 } from './readouts';
 
-/** "pH 7.14, PaCO₂ 20 mmHg" */
-export function describeNomogramPoint(view: GasView): string {
-  const paco2 = appendUnit(formatPaco2(view), view.unit);
-  return t('plotSummaries.point', { pH: formatInput('pH', view), paco2 });
-}
-
 export function describeNomogram(view: GasView, earlierSampleCount: number): string {
   const summary = t('plotSummaries.nomogram', {
-    point: describeNomogramPoint(view),
+    pH: formatInput('pH', view),
+    paco2: appendUnit(formatPaco2(view), view.unit),
     headline: describeDiagnosis(view.result).headline,
   });
   return earlierSampleCount > 0

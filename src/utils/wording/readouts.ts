@@ -4,9 +4,21 @@ import type { GasView, Readout, ReadoutId } from '../../types/wording';
 import { NORMAL_RANGES, PAO2_THRESHOLDS } from '../bloodGas/thresholds';
 import { FIELD_RULES } from '../entry/fieldRules';
 import { formatFieldValue } from '../entry/fieldText';
+import { t } from '../i18n';
 import { formatNumber } from '../numbers';
 import { formatPressure } from '../units';
 import { appendArrow } from './phrases';
+
+export const TABLE_COLUMNS: ReadoutId[] = [
+  'pH',
+  'paco2',
+  'pao2',
+  'fio2',
+  'hco3',
+  'aa',
+  'pf',
+  'anionGap',
+];
 
 const ABSENT_READOUT: Readout = { text: '–', level: 'normal' };
 
@@ -72,4 +84,20 @@ export function formatReadouts(view: GasView): Record<ReadoutId, Readout> {
         )
       : ABSENT_READOUT,
   };
+}
+
+export function getColumnTitle(id: ReadoutId): string {
+  return t(id === 'anionGap' ? 'table.anionGap' : `readouts.${id}`);
+}
+
+/** "pH 7.14, PaCO₂ 20, P/F 552". P/F stands for oxygenation, since it allows for the FiO2. */
+export function describeGasBriefly(view: GasView): string {
+  const { pfRatio } = view.result;
+  const acidBase = t('briefGas.acidBase', {
+    pH: formatInput('pH', view),
+    paco2: formatPaco2(view),
+  });
+  return pfRatio === null
+    ? acidBase
+    : t('briefGas.withPf', { acidBase, pf: formatPressure(pfRatio, view.unit) });
 }
