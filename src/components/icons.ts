@@ -1,0 +1,27 @@
+// Each icon has its own import path, since Metro would bundle the whole set from the package root.
+export type { LucideIcon as Icon } from 'lucide-react-native';
+export { default as ArrowRightLeftIcon } from 'lucide-react-native/icons/arrow-right-left';
+export { default as ChartSplineIcon } from 'lucide-react-native/icons/chart-spline';
+export { default as CheckIcon } from 'lucide-react-native/icons/check';
+export { default as ChevronLeftIcon } from 'lucide-react-native/icons/chevron-left';
+export { default as ChevronRightIcon } from 'lucide-react-native/icons/chevron-right';
+export { default as CircleAlertIcon } from 'lucide-react-native/icons/circle-alert';
+export { default as CircleCheckIcon } from 'lucide-react-native/icons/circle-check';
+export { default as CirclePlusIcon } from 'lucide-react-native/icons/circle-plus';
+export { default as DatabaseIcon } from 'lucide-react-native/icons/database';
+export { default as EllipsisIcon } from 'lucide-react-native/icons/ellipsis';
+export { default as FileTextIcon } from 'lucide-react-native/icons/file-text';
+export { default as FlaskConicalIcon } from 'lucide-react-native/icons/flask-conical';
+export { default as InfoIcon } from 'lucide-react-native/icons/info';
+export { default as PlusIcon } from 'lucide-react-native/icons/plus';
+export { default as SearchIcon } from 'lucide-react-native/icons/search';
+export { default as SearchXIcon } from 'lucide-react-native/icons/search-x';
+export { default as SettingsIcon } from 'lucide-react-native/icons/settings';
+export { default as SquareIcon } from 'lucide-react-native/icons/square';
+export { default as SquareCheckIcon } from 'lucide-react-native/icons/square-check';
+export { default as TrashIcon } from 'lucide-react-native/icons/trash';
+export { default as TriangleAlertIcon } from 'lucide-react-native/icons/triangle-alert';
+export { default as UserIcon } from 'lucide-react-native/icons/user';
+export { default as UsersIcon } from 'lucide-react-native/icons/users';
+export { default as WindIcon } from 'lucide-react-native/icons/wind';
+export { default as XIcon } from 'lucide-react-native/icons/x';
