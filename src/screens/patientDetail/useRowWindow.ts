@@ -1,0 +1,50 @@
+import { useEffect, useState } from 'react';
+import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
+
+export interface RowWindow {
+  rowHeight: number;
+  startIndex: number;
+  /** Exclusive. */
+  endIndex: number;
+}
+
+const ROW_HEIGHT = 54;
+const ESTIMATED_TREND_HEIGHT = 400;
+
+/** The rows kept mounted above the screen, and the rows scrolled between two updates. */
+const OVERSCAN_ROW_COUNT = 6;
+const STEP_ROW_COUNT = 3;
+
+/**
+ * Virtualises the evaluation table inside the screen's ScrollView. A FlatList cannot: its rows
+ * would each need a horizontal ScrollView of their own beside the fixed time column.
+ */
+export function useRowWindow(loadedRowCount: number, loadNextPage: () => void) {
+  const { isWide, fontScale, windowHeight } = useLayout();
+  const [trendHeight, setTrendHeight] = useState(ESTIMATED_TREND_HEIGHT);
+  const [scrollOffset, setScrollOffset] = useState(0);
+
+  const rowHeight = Math.ceil(ROW_HEIGHT * Math.max(1, fontScale));
+  const stepHeight = STEP_ROW_COUNT * rowHeight;
+  const tableOffset = scrollOffset - (isWide ? 0 : trendHeight);
+  const overscan = scrollOffset > 0 ? OVERSCAN_ROW_COUNT : 0;
+  const startIndex = Math.max(0, Math.floor(tableOffset / rowHeight) - STEP_ROW_COUNT - overscan);
+  const endIndex = Math.max(1, Math.floor((tableOffset + windowHeight) / rowHeight) + overscan);
+
+  const needsMoreRows = endIndex + OVERSCAN_ROW_COUNT >= loadedRowCount;
+  useEffect(() => {
+    if (needsMoreRows) loadNextPage();
+  }, [needsMoreRows, loadedRowCount, loadNextPage]);
+
+  const rowWindow: RowWindow = { rowHeight, startIndex, endIndex };
+  return {
+    rowWindow,
+    onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
+      setScrollOffset(Math.ceil(nativeEvent.contentOffset.y / stepHeight) * stepHeight),
+    onTrendLayout: ({ nativeEvent }: LayoutChangeEvent) => {
+      // A screen that is covered by another reports a height of 0.
+      if (nativeEvent.layout.height > 0) setTrendHeight(nativeEvent.layout.height);
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { Columns } from '../../components/layout';
+import { PlotCard } from '../../components/Plot';
+import { Nomogram } from '../../components/result/Nomogram';
+import { WorkingCard } from '../../components/result/WorkingCard';
+import type { Evaluation } from '../../types/records';
+import type { GasView } from '../../types/wording';
+import { describeHco3Working } from '../../utils/wording/acidBaseWorking';
+import { describeCompensationWorking } from '../../utils/wording/compensationWorking';
+
+interface Props {
+  view: GasView;
+  earlierEvaluations: Evaluation[];
+}
+
+export function AcidBaseSegment({ view, earlierEvaluations }: Props) {
+  const { t } = useTranslation();
+  return (
+    <Columns>
+      <PlotCard>
+        <Nomogram
+          view={view}
+          earlierEvaluations={earlierEvaluations}
+          extent="full"
+          currentLabel={t('trend.current')}
+        />
+      </PlotCard>
+      <WorkingCard rows={[describeHco3Working(view), describeCompensationWorking(view)]} />
+    </Columns>
+  );
+}
