@@ -1,0 +1,29 @@
+import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
+import initSqlJs from 'sql.js';
+import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
+import { createSqlRepository } from '../src/api/createSqlRepository';
+import { App } from '../src/App';
+import { browserPdfExporter } from './browserPdfExporter';
+import { indexedDbFile } from './indexedDbFile';
+import './page.css';
+import { saveSamplePatients } from './samplePatients';
+import { simulateFontScale } from './simulateFontScale';
+import { createSqlJsDriver } from './sqlJsDriver';
+
+const sqlJs = await initSqlJs({ locateFile: () => wasmUrl });
+const repository = createSqlRepository(createSqlJsDriver(sqlJs, indexedDbFile));
+
+const parameters = new URLSearchParams(location.search);
+if (parameters.has('fontScale')) simulateFontScale(Number(parameters.get('fontScale')));
+if (parameters.has('samples')) {
+  await saveSamplePatients(repository);
+  history.replaceState(null, '', location.pathname);
+}
+
+// Detaches inactive tabs, as on a phone. It is off by default in a browser.
+enableScreens();
+
+createRoot(document.querySelector('#root') ?? document.body).render(
+  <App services={{ repository, pdfExporter: browserPdfExporter }} />,
+);
