@@ -75,9 +75,9 @@ const styles = StyleSheet.create({
   },
   filled: {
     flexGrow: 1,
-    minWidth: 88,
+    minWidth: 64,
     minHeight: 48,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: 10,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.control,
   },

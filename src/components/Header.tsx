@@ -37,44 +37,38 @@ export function StackHeader({ title, subtitle, badge, children }: StackHeaderPro
   const navigation = useNavigation();
   return (
     <View style={styles.stackHeader}>
-      <IconButton
-        icon={ChevronLeftIcon}
-        label={t('actions.back')}
-        onPress={() => navigation.goBack()}
-      />
-      <View style={styles.titles}>
-        <View style={styles.titleLine}>
+      <View style={styles.row}>
+        <IconButton
+          icon={ChevronLeftIcon}
+          label={t('actions.back')}
+          onPress={() => navigation.goBack()}
+        />
+        <View style={[styles.row, styles.titleLine]}>
           <Text role="heading" preset="heading" style={styles.title}>
             {title}
           </Text>
           {badge}
         </View>
-        {subtitle ? (
+        {children}
+      </View>
+      {subtitle ? (
+        <View style={styles.subtitle}>
           <Text preset="caption" color="textSecondary">
             {subtitle}
           </Text>
-        ) : null}
-      </View>
-      {children}
+        </View>
+      ) : null}
     </View>
   );
 }
 
+const TITLE_PADDING = 10;
+
 const styles = StyleSheet.create({
   tabHeader: { minHeight: MIN_TOUCH_SIZE, marginTop: SPACING.lg, marginBottom: SPACING.sm },
-  stackHeader: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginLeft: -SPACING.lg,
-    paddingTop: SPACING.md,
-    paddingBottom: SPACING.xs,
-  },
-  titles: { flex: 1, gap: 2, paddingRight: SPACING.sm },
-  titleLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.sm,
-  },
+  stackHeader: { marginLeft: -SPACING.lg, paddingVertical: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  titleLine: { flex: 1, flexWrap: 'wrap', columnGap: SPACING.sm, paddingVertical: TITLE_PADDING },
   title: { flexShrink: 1 },
+  subtitle: { marginLeft: MIN_TOUCH_SIZE, marginTop: 1 - TITLE_PADDING, pointerEvents: 'none' },
 });

@@ -11,10 +11,14 @@ const CARD_INSET = 2 * (SPACING.md + 1);
 
 /** Returns the options for a plot that fills a `PlotCard`, and grows taller in a wide one. */
 export function usePlotOptions(minHeight: number): PlotOptions {
-  const { columnWidth } = useLayout();
+  const { columnWidth, isWide } = useLayout();
   const palette = usePalette();
   const width = columnWidth - CARD_INSET;
-  return { width, height: Math.round(minHeight * Math.max(1, width / 380)), palette };
+  return {
+    width,
+    height: Math.round(minHeight * Math.max(isWide ? 1.3 : 1, width / 380)),
+    palette,
+  };
 }
 
 export function PlotCard({ style, ...props }: ViewProps) {

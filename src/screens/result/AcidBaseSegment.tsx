@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { Columns } from '../../components/layout';
 import { PlotCard } from '../../components/Plot';
 import { Nomogram } from '../../components/result/Nomogram';
 import { WorkingCard } from '../../components/result/WorkingCard';
@@ -16,7 +15,7 @@ interface Props {
 export function AcidBaseSegment({ view, earlierEvaluations }: Props) {
   const { t } = useTranslation();
   return (
-    <Columns>
+    <>
       <PlotCard>
         <Nomogram
           view={view}
@@ -26,6 +25,6 @@ export function AcidBaseSegment({ view, earlierEvaluations }: Props) {
         />
       </PlotCard>
       <WorkingCard rows={[describeHco3Working(view), describeCompensationWorking(view)]} />
-    </Columns>
+    </>
   );
 }

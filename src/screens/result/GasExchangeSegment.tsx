@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { WindIcon } from '../../components/icons';
-import { Columns } from '../../components/layout';
 import { Plot, PlotCard, usePlotOptions } from '../../components/Plot';
 import { NoteList } from '../../components/result/NoteList';
 import { WorkingCard } from '../../components/result/WorkingCard';
@@ -36,7 +35,7 @@ export function GasExchangeSegment({ view, onEditValues }: Props) {
   }
 
   return (
-    <Columns>
+    <>
       <PlotCard>
         <Plot
           testID="plot-gas-exchange"
@@ -44,10 +43,8 @@ export function GasExchangeSegment({ view, onEditValues }: Props) {
           summary={describeGasExchangePlot(view, step)}
         />
       </PlotCard>
-      <>
-        <NoteList notes={describeNotes(view.result, 'oxygen')} />
-        <WorkingCard rows={describeGasExchangeWorking(view)} />
-      </>
-    </Columns>
+      <NoteList notes={describeNotes(view.result, 'oxygen')} />
+      <WorkingCard rows={describeGasExchangeWorking(view)} />
+    </>
   );
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
 import { NewDraftButton } from '../../components/entry/NewDraftButton';
+import { Columns } from '../../components/layout';
 import { DecisionAidBanner } from '../../components/result/DecisionAidBanner';
 import { GasHeader } from '../../components/result/GasHeader';
 import { MAX_TREND_SAMPLES } from '../../components/result/Nomogram';
@@ -9,13 +10,16 @@ import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useEarlierEvaluations } from '../../hooks/evaluationQueries';
 import { useGas, type Gas } from '../../hooks/useGas';
+import { useLayout } from '../../hooks/useLayout';
 import type { RootScreenProps } from '../../types/navigation';
 import { AcidBaseSegment } from './AcidBaseSegment';
+import { Causes } from './Causes';
 import { DiagnosisSegment } from './DiagnosisSegment';
 import { EvaluationMenu } from './EvaluationMenu';
 import { GasExchangeSegment } from './GasExchangeSegment';
 import { ResultActions } from './ResultActions';
 import { SummaryCard } from './SummaryCard';
+import { useSegmentScroll } from './useSegmentScroll';
 
 const SEGMENTS = ['gasExchange', 'acidBase', 'diagnosis'] as const;
 
@@ -34,6 +38,8 @@ export function ResultScreen({ route, navigation }: RootScreenProps<'Result'>) {
 function Result({ gas, onEditValues }: { gas: Gas; onEditValues: () => void }) {
   const { record, patient, view, isSaved } = gas;
   const { t } = useTranslation();
+  const { isWide } = useLayout();
+  const { scrollRef, onSummaryLayout, scrollPastSummary } = useSegmentScroll();
   const earlierEvaluations = useEarlierEvaluations(patient?.id ?? null, record, MAX_TREND_SAMPLES);
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>(
     record.pao2MmHg === null ? 'acidBase' : 'gasExchange',
@@ -42,6 +48,7 @@ function Result({ gas, onEditValues }: { gas: Gas; onEditValues: () => void }) {
   return (
     <Screen
       hasColumns
+      scrollRef={scrollRef}
       header={
         <GasHeader
           gas={gas}
@@ -55,19 +62,37 @@ function Result({ gas, onEditValues }: { gas: Gas; onEditValues: () => void }) {
       banner={<DecisionAidBanner />}
       footer={<ResultActions gas={gas} onEditValues={onEditValues} />}
     >
-      <SummaryCard view={view} sampledAt={record.sampledAt} previous={earlierEvaluations?.[0]} />
-      <SegmentedControl
-        role="tab"
-        label={t('result.title')}
-        options={SEGMENTS.map(value => ({ value, label: t(`result.segments.${value}`) }))}
-        value={segment}
-        onChange={setSegment}
-      />
-      {segment === 'gasExchange' && <GasExchangeSegment view={view} onEditValues={onEditValues} />}
-      {segment === 'acidBase' && (
-        <AcidBaseSegment view={view} earlierEvaluations={earlierEvaluations ?? []} />
-      )}
-      {segment === 'diagnosis' && <DiagnosisSegment view={view} />}
+      <Columns>
+        <>
+          <SummaryCard
+            view={view}
+            sampledAt={record.sampledAt}
+            previous={earlierEvaluations?.[0]}
+            onLayout={onSummaryLayout}
+          />
+          {isWide && <Causes result={view.result} />}
+        </>
+        <>
+          <SegmentedControl
+            role="tab"
+            label={t('result.title')}
+            options={SEGMENTS.map(value => ({ value, label: t(`result.segments.${value}`) }))}
+            value={segment}
+            onChange={value => {
+              setSegment(value);
+              scrollPastSummary();
+            }}
+          />
+          {segment === 'gasExchange' && (
+            <GasExchangeSegment view={view} onEditValues={onEditValues} />
+          )}
+          {segment === 'acidBase' && (
+            <AcidBaseSegment view={view} earlierEvaluations={earlierEvaluations ?? []} />
+          )}
+          {segment === 'diagnosis' && <DiagnosisSegment view={view} />}
+          {segment === 'diagnosis' && !isWide && <Causes result={view.result} />}
+        </>
+      </Columns>
     </Screen>
   );
 }

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Card, Divider } from '../../components/Card';
 import { DiagnosisHeading } from '../../components/result/DiagnosisHeading';
 import { Readout } from '../../components/result/Readout';
 import { Text } from '../../components/Text';
-import { useLayout } from '../../hooks/useLayout';
 import type { Evaluation } from '../../types/records';
 import type { GasView, ReadoutId } from '../../types/wording';
 import { SPACING } from '../../utils/theme';
@@ -19,42 +18,37 @@ const READOUT_COLUMNS: ReadoutId[][] = [
   ['fio2', 'pf'],
 ];
 
-interface Props {
+interface Props extends Pick<ViewProps, 'onLayout'> {
   view: GasView;
   sampledAt: string;
   previous: Evaluation | undefined;
 }
 
-export function SummaryCard({ view, sampledAt, previous }: Props) {
+export function SummaryCard({ view, sampledAt, previous, onLayout }: Props) {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
   const readouts = formatReadouts(view);
   const isGapCorrected = view.result.agCorrected !== null;
 
   return (
-    <Card testID="result-summary">
-      <View style={isWide ? styles.sideBySide : styles.stacked}>
-        <View style={isWide && styles.half}>
-          <DiagnosisHeading
-            view={view}
-            caption={t('units.pressuresIn', { unit: t(`units.${view.unit}`) })}
-          />
-        </View>
-        {!isWide && <Divider />}
-        <View style={[styles.readouts, isWide && styles.half]}>
-          {READOUT_COLUMNS.map((ids, columnIndex) => (
-            <View key={columnIndex} style={styles.readoutColumn}>
-              {ids.map(id => (
-                <Readout
-                  key={id}
-                  label={t(`readouts.${id === 'anionGap' && isGapCorrected ? 'correctedGap' : id}`)}
-                  text={readouts[id].text}
-                  isAbnormal={readouts[id].level !== 'normal'}
-                />
-              ))}
-            </View>
-          ))}
-        </View>
+    <Card testID="result-summary" onLayout={onLayout}>
+      <DiagnosisHeading
+        view={view}
+        caption={t('units.pressuresIn', { unit: t(`units.${view.unit}`) })}
+      />
+      <Divider />
+      <View style={styles.readouts}>
+        {READOUT_COLUMNS.map((ids, columnIndex) => (
+          <View key={columnIndex} style={styles.readoutColumn}>
+            {ids.map(id => (
+              <Readout
+                key={id}
+                label={t(`readouts.${id === 'anionGap' && isGapCorrected ? 'correctedGap' : id}`)}
+                text={readouts[id].text}
+                isAbnormal={readouts[id].level !== 'normal'}
+              />
+            ))}
+          </View>
+        ))}
       </View>
       {previous && (
         <>
@@ -72,9 +66,6 @@ export function SummaryCard({ view, sampledAt, previous }: Props) {
 }
 
 const styles = StyleSheet.create({
-  stacked: { gap: SPACING.sm },
-  sideBySide: { flexDirection: 'row', gap: 2 * SPACING.xl },
-  half: { flex: 1 },
   readouts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   readoutColumn: { flexGrow: 1, gap: SPACING.xs },
 });

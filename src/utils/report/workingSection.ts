@@ -7,7 +7,7 @@ import { formatFullDateTime } from '../wording/dates';
 import { appendFieldUnit } from '../wording/fields';
 import { describeGasExchangeWorking } from '../wording/gasExchangeWorking';
 import { describeNotes } from '../wording/notes';
-import { joinPhrases } from '../wording/phrases';
+import { joinPhrases, preventWrapping } from '../wording/phrases';
 import { formatInput } from '../wording/readouts';
 import { describeSummary } from '../wording/summary';
 import { alignBlocks, createParagraph, stackBlocks } from './html';
@@ -50,9 +50,10 @@ function describeInputs(view: GasView): string {
     field => field !== 'age' && view.input[FIELD_RULES[field].inputKey] !== null,
   );
   return joinPhrases(
-    enteredFields.map(
-      field =>
-        `${t(`fields.${field}`)}\u00A0${appendFieldUnit(formatInput(field, view), field, view.unit)}`,
+    enteredFields.map(field =>
+      preventWrapping(
+        `${t(`fields.${field}`)} ${appendFieldUnit(formatInput(field, view), field, view.unit)}`,
+      ),
     ),
   );
 }

@@ -4,6 +4,7 @@ import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { t } from '../i18n';
+import { preventWrapping } from './phrases';
 
 type Timestamp = Date | string | number;
 
@@ -16,7 +17,7 @@ export function formatFullDate(timestamp: Timestamp): string {
 }
 
 export function formatFullDateTime(timestamp: Timestamp): string {
-  return `${formatFullDate(timestamp)} ${formatTime(timestamp)}`;
+  return preventWrapping(`${formatFullDate(timestamp)} ${formatTime(timestamp)}`);
 }
 
 /** "7 Jan", with the year where it differs from that of `today`. */
@@ -31,7 +32,7 @@ export function formatRelativeDate(timestamp: Timestamp, today: Timestamp): stri
 }
 
 export function formatRelativeDateTime(timestamp: Timestamp, today: Timestamp): string {
-  return `${formatRelativeDate(timestamp, today)} ${formatTime(timestamp)}`;
+  return preventWrapping(`${formatRelativeDate(timestamp, today)} ${formatTime(timestamp)}`);
 }
 
 /** Words how long `earlier` precedes `later`, from the times as they are displayed. */

@@ -10,8 +10,12 @@ export const ARROWS: Record<Level, string> = { low: 'â†“', normal: '', high: 'â†
 
 export type UnitName = PressureUnit | 'mmol' | 'gdl' | 'gl' | 'years';
 
+export function preventWrapping(text: string): string {
+  return text.replaceAll(' ', NO_BREAK_SPACE);
+}
+
 export function appendUnit(text: string, unit: UnitName): string {
-  return text + NO_BREAK_SPACE + t(`units.${unit}`);
+  return preventWrapping(`${text} ${t(`units.${unit}`)}`);
 }
 
 export function appendArrow(text: string, level: Level): string {
