@@ -1,6 +1,5 @@
 import type { PdfExporter } from '../src/types/services';
-
-export const PDF_ROUTE = '/print-pdf';
+import { PDF_ROUTE } from './routes.mts';
 
 const TIMEOUT_MS = 45_000;
 const objectUrls: string[] = [];

@@ -6,13 +6,14 @@ import { createSqlRepository } from '../src/api/createSqlRepository';
 import { App } from '../src/App';
 import { browserPdfExporter } from './browserPdfExporter';
 import { indexedDbFile } from './indexedDbFile';
+import { measureStandIn } from './measureStandIn';
 import './page.css';
 import { saveSamplePatients } from './samplePatients';
 import { simulateFontScale } from './simulateFontScale';
 import { createSqlJsDriver } from './sqlJsDriver';
 
 const sqlJs = await initSqlJs({ locateFile: () => wasmUrl });
-const repository = createSqlRepository(createSqlJsDriver(sqlJs, indexedDbFile));
+const repository = createSqlRepository(createSqlJsDriver(sqlJs, indexedDbFile, measureStandIn));
 
 const parameters = new URLSearchParams(location.search);
 if (parameters.has('fontScale')) simulateFontScale(Number(parameters.get('fontScale')));

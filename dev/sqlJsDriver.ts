@@ -7,15 +7,8 @@ export interface DatabaseFile {
   writeBytes(bytes: Uint8Array): Promise<void>;
 }
 
-/** The benchmark reports these spans apart from the app's time. */
-export const STAND_IN_MEASURE = 'database stand-in';
-
-async function measureStandIn<Result>(task: () => Promise<Result>): Promise<Result> {
-  const start = performance.now();
-  const result = await task();
-  performance.measure(STAND_IN_MEASURE, { start });
-  return result;
-}
+/** Wraps each load and save of the whole file, so that the caller can time it. */
+export type FileTimer = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 function selectRows(database: Database, sql: string, parameters?: SqlValue[]): SqlRow[] {
   const [{ columns, values } = { columns: [], values: [] }] = database.exec(sql, parameters);
@@ -23,8 +16,12 @@ function selectRows(database: Database, sql: string, parameters?: SqlValue[]): S
 }
 
 /** Runs SQLite in memory, and writes the whole database to `file` after each commit. */
-export function createSqlJsDriver(sqlJs: SqlJsStatic, file: DatabaseFile): SqlDriver {
-  const loadDatabase = () => measureStandIn(async () => new sqlJs.Database(await file.readBytes()));
+export function createSqlJsDriver(
+  sqlJs: SqlJsStatic,
+  file: DatabaseFile,
+  timeTask: FileTimer = task => task(),
+): SqlDriver {
+  const loadDatabase = () => timeTask(async () => new sqlJs.Database(await file.readBytes()));
 
   return {
     async open() {
@@ -33,7 +30,7 @@ export function createSqlJsDriver(sqlJs: SqlJsStatic, file: DatabaseFile): SqlDr
 
       async function saveDatabase() {
         try {
-          await measureStandIn(() => file.writeBytes(database.export()));
+          await timeTask(() => file.writeBytes(database.export()));
         } catch (error) {
           // A commit that did not reach the file must not stay visible in memory.
           database.close();

@@ -1,4 +1,4 @@
-import { PDF_ROUTE } from '../browserPdfExporter';
+import { PDF_ROUTE } from '../routes.mts';
 import type { PressureUnit } from '../../src/types/records';
 import { formatPressure, getOtherUnit } from '../../src/utils/units';
 import type { AppDriver } from './AppDriver';

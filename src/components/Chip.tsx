@@ -4,12 +4,13 @@ import type { Finding } from '../types/wording';
 import { RADIUS, SPACING } from '../utils/theme';
 import { Text } from './Text';
 
-export function Chip({ label, tone }: Finding) {
+export function Chip({ label, tone, testID }: Finding & { testID?: string }) {
   const palette = usePalette();
   const isNeutral = tone === 'neutral';
   const backgroundColor = isNeutral ? palette.surfaceVariant : palette[`${tone}Container`];
   return (
     <Text
+      testID={testID}
       preset="captionStrong"
       color={isNeutral ? 'textSecondary' : tone}
       style={[styles.chip, { backgroundColor }]}

@@ -1,4 +1,4 @@
-import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+import { FlatList, StyleSheet, View, type FlatListProps, type ViewProps } from 'react-native';
 
 interface Props<Item> extends Omit<FlatListProps<Item>, 'data'> {
   query: { items: Item[] | undefined; loadNextPage: () => void };
@@ -11,6 +11,7 @@ export function PagedList<Item extends { id: string }>({ query, ...listProps }: 
     <FlatList
       data={query.items}
       onEndReached={query.loadNextPage}
+      CellRendererComponent={Cell}
       initialNumToRender={6}
       maxToRenderPerBatch={4}
       windowSize={3}
@@ -18,6 +19,18 @@ export function PagedList<Item extends { id: string }>({ query, ...listProps }: 
       contentContainerStyle={styles.content}
       {...listProps}
     />
+  );
+}
+
+/** Ignores the height of 0 that a covered screen reports, which would corrupt the list's offsets. */
+function Cell({ children, style, onLayout }: Pick<ViewProps, 'children' | 'style' | 'onLayout'>) {
+  return (
+    <View
+      style={style}
+      onLayout={event => event.nativeEvent.layout.height > 0 && onLayout?.(event)}
+    >
+      {children}
+    </View>
   );
 }
 

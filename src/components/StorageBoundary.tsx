@@ -1,4 +1,4 @@
-import { useQueryErrorResetBoundary } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
@@ -10,9 +10,11 @@ import { Screen } from './Screen';
 
 /** Replaces its children with an error screen when a read fails. Retry reads again. */
 export function StorageBoundary({ children }: { children: ReactNode }) {
-  const { reset } = useQueryErrorResetBoundary();
+  const queryClient = useQueryClient();
+  const removeFailedQueries = () =>
+    queryClient.removeQueries({ predicate: ({ state }) => state.status === 'error' });
   return (
-    <ErrorBoundary FallbackComponent={StorageError} onReset={reset}>
+    <ErrorBoundary FallbackComponent={StorageError} onReset={removeFailedQueries}>
       {children}
     </ErrorBoundary>
   );

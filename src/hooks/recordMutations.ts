@@ -2,7 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { Evaluation, Patient } from '../types/records';
 import type { Repository } from '../types/services';
 import { RECORDS_KEY } from './queryClient';
-import { useDraft, useResetDraft } from './useDraft';
+import { useResetDraft } from './useDraft';
 import { useServices } from './useServices';
 
 type Write<Variables> = (repository: Repository, variables: Variables) => Promise<void>;
@@ -30,30 +30,22 @@ function useDelete<Variables>(write: Write<Variables>) {
   });
 }
 
-/** Returns a function that empties the New evaluation form if `evaluation` came from it. */
-function useClearSavedDraft() {
-  const { evaluationId } = useDraft().draft;
-  const resetDraft = useResetDraft();
-  return (evaluation: Evaluation | undefined) => {
-    if (evaluation?.id === evaluationId) resetDraft();
-  };
-}
-
+/** Like `useSaveEvaluation`, empties the New evaluation form if `evaluation` came from it. */
 export function useSavePatient() {
-  const clearSavedDraft = useClearSavedDraft();
+  const resetDraft = useResetDraft();
   return useWrite<{ patient: Patient; evaluation?: Evaluation }>(
     async (repository, { patient, evaluation }) => {
       await repository.savePatient(patient, evaluation);
-      clearSavedDraft(evaluation);
+      if (evaluation) resetDraft({ onlyIfId: evaluation.id });
     },
   );
 }
 
 export function useSaveEvaluation() {
-  const clearSavedDraft = useClearSavedDraft();
+  const resetDraft = useResetDraft();
   return useWrite<Evaluation>(async (repository, evaluation) => {
     await repository.saveEvaluation(evaluation);
-    clearSavedDraft(evaluation);
+    resetDraft({ onlyIfId: evaluation.id });
   });
 }
 

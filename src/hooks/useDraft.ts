@@ -35,10 +35,21 @@ export function useDraftReducer(source?: DraftSource): DraftStore {
   return { draft, dispatch };
 }
 
-/** Returns a function that empties the tab's draft and optionally selects a patient for it. */
+interface ResetOptions {
+  /** The patient to select in the empty draft. */
+  patientId?: string;
+  /** Leaves a draft with any other `evaluationId` alone. */
+  onlyIfId?: string;
+}
+
+/** Returns a function that empties the tab's draft. */
 export function useResetDraft() {
   const { dispatch } = useDraft();
   const settings = useSettings();
-  return (patientId?: string) =>
-    dispatch({ type: 'replace', draft: createDraft({ id: createId(), patientId }, settings) });
+  return ({ patientId, onlyIfId }: ResetOptions = {}) =>
+    dispatch({
+      type: 'replace',
+      draft: createDraft({ id: createId(), patientId }, settings),
+      onlyIfId,
+    });
 }

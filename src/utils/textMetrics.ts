@@ -4,7 +4,7 @@ const WIDTH_CLASSES: [characters: string, width: number][] = [
   ['.,:·', 0.33],
   ['frt()/', 0.41],
   ['₂₃⁺⁻-1', 0.48],
-  ['–aceksvxyz', 0.59],
+  ['–aceksvxyz', 0.6],
   ['bdghnopqu', 0.63],
   ['023456789+−±×÷=<>^BEFLPRST', 0.68],
   ['ACDGHKNOQUVXYZ', 0.78],

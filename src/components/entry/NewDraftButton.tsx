@@ -18,7 +18,7 @@ export function NewDraftButton({ patientId, ...buttonProps }: Props) {
 
   const startDraft = () => {
     setIsConfirming(false);
-    resetDraft(patientId);
+    resetDraft({ patientId });
     navigation.navigate('Tabs', { screen: 'NewEvaluationTab' }, { pop: true });
   };
 

@@ -34,6 +34,7 @@ export function EvaluationTable({ evaluations, ageYears, rowWindow }: Props) {
           <View style={bodyStyle}>
             {mountedRows.map(evaluation => (
               <TimeCell
+                ageYears={ageYears}
                 key={evaluation.id}
                 evaluation={evaluation}
                 today={today}

@@ -28,12 +28,19 @@ const DISORDER_WIDTH = 280;
 
 interface RowProps {
   evaluation: Evaluation;
+  ageYears: number | null;
   style: ViewStyle;
 }
 
-function useOpenResult({ id }: Evaluation) {
+function useRow(evaluation: Evaluation, ageYears: number | null) {
   const navigation = useNavigation();
-  return () => navigation.navigate('Result', { evaluationId: id });
+  const { pressureUnit } = useSettings();
+  const view = createGasView(evaluation, ageYears, pressureUnit);
+  return {
+    ...describeDiagnosis(view.result),
+    readouts: formatReadouts(view),
+    openResult: () => navigation.navigate('Result', { evaluationId: evaluation.id }),
+  };
 }
 
 export function TimeHeader() {
@@ -45,17 +52,24 @@ export function TimeHeader() {
   );
 }
 
-export function TimeCell({ evaluation, today, style }: RowProps & { today: number }) {
-  const openResult = useOpenResult(evaluation);
+/** Stands for the whole row to a screen reader and the keyboard. */
+export function TimeCell({ evaluation, ageYears, today, style }: RowProps & { today: number }) {
+  const { t } = useTranslation();
+  const { readouts, headline, subheadline, openResult } = useRow(evaluation, ageYears);
+  const time = formatTime(evaluation.sampledAt);
+  const date = formatDate(evaluation.sampledAt, today);
+  const values = TABLE_COLUMNS.map(id => `${t(`readouts.${id}`)} ${readouts[id].text}`);
+
   return (
     <Touchable
       testID="evaluation-time"
+      aria-label={joinPhrases([`${time} ${date}`, ...values, headline, subheadline])}
       onPress={openResult}
       style={[styles.time, styles.padded, style]}
     >
-      <Text preset="detail">{formatTime(evaluation.sampledAt)}</Text>
+      <Text preset="detail">{time}</Text>
       <Text preset="caption" color="textSecondary">
-        {formatDate(evaluation.sampledAt, today)}
+        {date}
       </Text>
     </Touchable>
   );
@@ -82,20 +96,15 @@ export function ValueHeaders({ fontScale }: { fontScale: number }) {
   );
 }
 
-export function ValueCells(props: RowProps & { ageYears: number | null; fontScale: number }) {
+export function ValueCells(props: RowProps & { fontScale: number }) {
   const { evaluation, ageYears, fontScale, style } = props;
-  const { t } = useTranslation();
-  const { pressureUnit } = useSettings();
-  const openResult = useOpenResult(evaluation);
-  const view = createGasView(evaluation, ageYears, pressureUnit);
-  const readouts = formatReadouts(view);
-  const { headline, subheadline } = describeDiagnosis(view.result);
-  const spokenValues = TABLE_COLUMNS.map(id => `${t(`readouts.${id}`)} ${readouts[id].text}`);
+  const { readouts, headline, subheadline, openResult } = useRow(evaluation, ageYears);
 
   return (
     <Touchable
       testID="evaluation-row"
-      aria-label={joinPhrases([...spokenValues, headline, subheadline])}
+      aria-hidden
+      tabIndex={-1}
       onPress={openResult}
       style={[styles.row, style]}
     >

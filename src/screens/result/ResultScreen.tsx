@@ -53,7 +53,13 @@ function Result({ gas, onEditValues }: { gas: Gas; onEditValues: () => void }) {
         <GasHeader
           gas={gas}
           title={t('result.title')}
-          badge={<Chip tone="neutral" label={t(isSaved ? 'result.saved' : 'result.notSaved')} />}
+          badge={
+            <Chip
+              testID="save-status"
+              tone="neutral"
+              label={t(isSaved ? 'result.saved' : 'result.notSaved')}
+            />
+          }
         >
           <NewDraftButton testID="button-new-gas" variant="text" label={t('result.newGas')} />
           {isSaved && patient && <EvaluationMenu record={record} patient={patient} />}

@@ -15,7 +15,7 @@ export type DraftAction =
   | { type: 'confirmUnit' }
   | { type: 'applyDefaults'; settings: Settings }
   | { type: 'submit'; calculatedAt: string }
-  | { type: 'replace'; draft: Draft };
+  | { type: 'replace'; draft: Draft; onlyIfId?: string };
 
 export function reduceDraft(draft: Draft, action: DraftAction): Draft {
   switch (action.type) {
@@ -60,7 +60,7 @@ export function reduceDraft(draft: Draft, action: DraftAction): Draft {
     case 'submit':
       return { ...draft, calculatedAt: action.calculatedAt, isUnitCheckDue: true };
     case 'replace':
-      return action.draft;
+      return (action.onlyIfId ?? draft.evaluationId) === draft.evaluationId ? action.draft : draft;
   }
 }
 

@@ -19,6 +19,7 @@ const LEFT: Point = [-1, 0];
 const RIGHT: Point = [1, 0];
 const UP_RIGHT: Point = [0.92, -0.38];
 const UP_LEFT: Point = [-0.71, -0.71];
+const DOWN_RIGHT: Point = [0.71, 0.71];
 const DOWN_LEFT: Point = [-0.92, 0.38];
 
 /** Positions along a line, in order of preference. */
@@ -63,6 +64,7 @@ export function createGasExchangeLabels(
             DOWN,
             DOWN_LEFT,
             UP_LEFT,
+            DOWN_RIGHT,
             LEFT,
           ])
         : [],
@@ -119,7 +121,16 @@ function placeGradientLabel(lines: string[], { gradientLine, sample }: GasExchan
   return [
     placeLabel(midpoint, UP),
     placeLabel(midpoint, DOWN),
-    ...placeAround(lines, sample, [LEFT, DOWN_LEFT, DOWN, UP, RIGHT, UP_RIGHT]),
+    ...placeAround(lines, sample, [
+      LEFT,
+      DOWN_LEFT,
+      DOWN,
+      UP,
+      RIGHT,
+      UP_RIGHT,
+      DOWN_RIGHT,
+      UP_LEFT,
+    ]),
   ];
 }
 

@@ -11,6 +11,8 @@ import { formatInput } from '../wording/readouts';
 import { createParagraph, pairBlocks, stackBlocks } from './html';
 import { HALF_WIDTH, PAGE } from './styles';
 
+const FIGURE_HEIGHT = 320;
+
 /** A short series shares its first line with a gas-exchange plot; a long one gets the full width. */
 export function createPlotSection(rows: ReportRow[], unit: PressureUnit): Section {
   const gasFigures = compact(groupByInspiredOxygen(rows).map(createGasExchangeFigure));
@@ -52,7 +54,9 @@ function createFigure(title: string, rows: ReportRow[], svg: Block, width: numbe
 }
 
 function createNomogramFigure(rows: ReportRow[], unit: PressureUnit, isFullWidth: boolean): Block {
-  const [width, height] = isFullWidth ? [PAGE.width, 420] : [HALF_WIDTH, 340];
+  const [width, height] = isFullWidth
+    ? [PAGE.width, 1.2 * FIGURE_HEIGHT]
+    : [HALF_WIDTH, FIGURE_HEIGHT];
   const samples = rows.map(({ view }) => view.input);
   const html = buildNomogramSvg(
     { samples, unit, extent: 'full' },
@@ -73,7 +77,7 @@ function createGasExchangeFigure(rows: ReportRow[]): Block | null {
         ? []
         : { rowNumber, pao2MmHg: input.pao2MmHg, paco2MmHg: input.paco2MmHg },
     );
-  const options = { width: HALF_WIDTH, height: 340, palette: LIGHT_PALETTE };
+  const options = { width: HALF_WIDTH, height: FIGURE_HEIGHT, palette: LIGHT_PALETTE };
   const html = buildGasExchangeSvg({ view, step, earlierSamples }, options);
   const title = t('report.gasExchange', {
     fio2: formatInput('fio2', view),

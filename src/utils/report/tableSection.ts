@@ -3,7 +3,7 @@ import type { PressureUnit } from '../../types/records';
 import { t } from '../i18n';
 import { formatFullDateTime } from '../wording/dates';
 import { listDisorderFindings } from '../wording/findings';
-import { joinPhrases } from '../wording/phrases';
+import { joinPhrases, preventWrapping } from '../wording/phrases';
 import { formatReadouts, getColumnTitle, TABLE_COLUMNS } from '../wording/readouts';
 import { createParagraph, escapeHtml } from './html';
 import { PAGE, TEXT_STYLES } from './styles';
@@ -43,7 +43,7 @@ export function createTableSection(rows: ReportRow[], unit: PressureUnit): Secti
 /** An abnormal value is bold and has an arrow, both of which survive a greyscale printer. */
 function createTableRow({ rowNumber, sampledAt, view }: ReportRow): Block {
   const readouts = formatReadouts(view);
-  const labels = listDisorderFindings(view.result).map(({ label }) => label);
+  const labels = listDisorderFindings(view.result).map(({ label }) => preventWrapping(label));
   const findings = createParagraph(joinPhrases(labels), 'body', FINDINGS_WIDTH);
   const cells = [
     renderCell('td', 'secondary', String(rowNumber)),

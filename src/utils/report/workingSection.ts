@@ -26,7 +26,8 @@ function createEvaluationBlock({ rowNumber, sampledAt, view }: ReportRow): Block
       'secondary',
       PAGE.width,
     ),
-    createParagraph(joinPhrases([headline, subheadline]), 'heading', PAGE.width),
+    createParagraph(headline, 'heading', PAGE.width),
+    createParagraph(subheadline ?? '', 'strong', PAGE.width),
     createParagraph(details, 'body', PAGE.width),
     createParagraph(describeInputs(view), 'body', PAGE.width),
     ...describeNotes(view.result).map(note =>
@@ -67,7 +68,7 @@ function createWorkingBlock({ title, value, finding, prompt, lines }: WorkingRow
       prompt ? 'secondary' : 'strong',
       outcomeWidth,
     ),
-    createParagraph(lines.join('; '), 'secondary', linesWidth),
+    createParagraph(lines.join('. '), 'caption', linesWidth),
   ];
   return alignBlocks(columns, 'working', 3);
 }

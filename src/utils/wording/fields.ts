@@ -72,13 +72,13 @@ export function describeFieldHint(draft: Draft, field: FieldName): string {
   }
 }
 
-/** Echoes the form that was not typed: a percentage for a fraction, and the reverse. */
 function echoFio2(fio2: number, { fields, unit }: Draft): string {
   if (isRoomAir(fio2)) return t('fieldHints.roomAir');
+  const fraction = formatFieldValue('fio2', fio2, unit);
   const percent = formatNumber(fio2 * 100, 0, 1);
-  return parseNumber(fields.fio2.text)?.value === Number(percent)
-    ? t('fieldHints.fraction', { percent, fraction: formatFieldValue('fio2', fio2, unit) })
-    : t('fieldHints.oxygen', { percent });
+  return fio2 === 1 || fields.fio2.text === fraction
+    ? t('fieldHints.oxygen', { percent })
+    : t('fieldHints.fraction', { fraction, percent });
 }
 
 function echoAlbumin(albuminGdl: number, draft: Draft): string {

@@ -1,7 +1,7 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import babel from 'vite-plugin-babel';
-import { createPdfRoutePlugin } from './pdfRoute.ts';
+import { createPdfRoutePlugin } from './pdfRoute.mts';
 
 /** Libraries ship their browser implementations as .web.js files. */
 const extensions = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];

@@ -2,8 +2,8 @@ import { chromium } from '@playwright/test';
 import { json } from 'node:stream/consumers';
 import type { Connect, Plugin } from 'vite';
 import type { PdfDocument } from '../src/types/services';
-import { PDF_ROUTE } from './browserPdfExporter.ts';
-import { getChromiumLaunchOptions } from './chromium.ts';
+import { PDF_ROUTE } from './routes.mts';
+import { getChromiumLaunchOptions } from './chromium.mts';
 
 const LOOPBACK_ADDRESSES = ['127.0.0.1', '::1', '::ffff:127.0.0.1'];
 const POINTS_PER_INCH = 72;
