@@ -1,5 +1,5 @@
 import { chromium, type Browser } from '@playwright/test';
-import { getChromiumLaunchOptions } from '../dev/chromium';
+import { getChromiumLaunchOptions } from '../dev/chromium.mts';
 
 /** Serves a production build of the browser app on localhost for the duration of `task`. */
 export async function runWithPreview(
