@@ -7,6 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { StorageBoundary } from './components/StorageBoundary';
 import { createQueryClient } from './hooks/queryClient';
 import { DraftContext, useDraftReducer } from './hooks/useDraft';
+import { LayoutContext, useWindowLayout } from './hooks/useLayout';
 import { PaletteContext } from './hooks/usePalette';
 import { ServicesContext } from './hooks/useServices';
 import { SettingsContext, useStoredSettings } from './hooks/useSettings';
@@ -49,10 +50,16 @@ function ThemedRoot({ children }: { children: ReactNode }) {
     <PaletteContext value={palette}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.background }}>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>{children}</SafeAreaProvider>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <LayoutProvider>{children}</LayoutProvider>
+        </SafeAreaProvider>
       </GestureHandlerRootView>
     </PaletteContext>
   );
+}
+
+function LayoutProvider({ children }: { children: ReactNode }) {
+  return <LayoutContext value={useWindowLayout()}>{children}</LayoutContext>;
 }
 
 /** Renders nothing until the settings are read, so the first frame is in the stored unit. */

@@ -1,16 +1,11 @@
 import { Children, Fragment } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { usePalette } from '../hooks/usePalette';
+import { useColorStyles } from '../hooks/useColorStyles';
 import { RADIUS, SPACING } from '../utils/theme';
 
 export function Card({ style, ...props }: ViewProps) {
-  const { surface, border } = usePalette();
-  return (
-    <View
-      style={[styles.card, { backgroundColor: surface, borderColor: border }, style]}
-      {...props}
-    />
-  );
+  const { background, border } = useColorStyles();
+  return <View style={[styles.card, background.surface, border.border, style]} {...props} />;
 }
 
 /** A card with a divider between its children. */
@@ -28,8 +23,8 @@ export function ListCard({ children, style, ...props }: ViewProps) {
 }
 
 export function Divider() {
-  const { border } = usePalette();
-  return <View style={[styles.divider, { backgroundColor: border }]} />;
+  const { background } = useColorStyles();
+  return <View style={[styles.divider, background.border]} />;
 }
 
 const styles = StyleSheet.create({

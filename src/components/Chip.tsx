@@ -1,19 +1,19 @@
 import { StyleSheet, View } from 'react-native';
-import { usePalette } from '../hooks/usePalette';
+import { useColorStyles } from '../hooks/useColorStyles';
 import type { Finding } from '../types/wording';
 import { RADIUS, SPACING } from '../utils/theme';
 import { Text } from './Text';
 
 export function Chip({ label, tone, testID }: Finding & { testID?: string }) {
-  const palette = usePalette();
+  const { background } = useColorStyles();
   const isNeutral = tone === 'neutral';
-  const backgroundColor = isNeutral ? palette.surfaceVariant : palette[`${tone}Container`];
+
   return (
     <Text
       testID={testID}
       preset="captionStrong"
       color={isNeutral ? 'textSecondary' : tone}
-      style={[styles.chip, { backgroundColor }]}
+      style={[styles.chip, isNeutral ? background.surfaceVariant : background[`${tone}Container`]]}
     >
       {label}
     </Text>

@@ -1,36 +1,28 @@
-import { FlatList, StyleSheet, View, type FlatListProps, type ViewProps } from 'react-native';
+import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+import { useAfterPaint } from '../hooks/useAfterPaint';
 
 interface Props<Item> extends Omit<FlatListProps<Item>, 'data'> {
   query: { items: Item[] | undefined; loadNextPage: () => void };
 }
 
 /** A virtualised list over `usePagedQuery`. It shows nothing until the first page is read. */
-export function PagedList<Item extends { id: string }>({ query, ...listProps }: Props<Item>) {
-  if (!query.items) return null;
+export function PagedList<Item>({ query, ...listProps }: Props<Item>) {
+  // The screen, or a character typed in its search field, paints before the rows do.
+  const items = useAfterPaint(query.items, undefined);
+  if (!items) return null;
   return (
     <FlatList
-      data={query.items}
+      data={items}
+      // Keying by index updates the mounted rows as a search is typed, instead of replacing them.
+      keyExtractor={(_, index) => String(index)}
       onEndReached={query.loadNextPage}
-      CellRendererComponent={Cell}
       initialNumToRender={6}
       maxToRenderPerBatch={4}
-      windowSize={3}
+      windowSize={2}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       {...listProps}
     />
-  );
-}
-
-/** Ignores the height of 0 that a covered screen reports, which would corrupt the list's offsets. */
-function Cell({ children, style, onLayout }: Pick<ViewProps, 'children' | 'style' | 'onLayout'>) {
-  return (
-    <View
-      style={style}
-      onLayout={event => event.nativeEvent.layout.height > 0 && onLayout?.(event)}
-    >
-      {children}
-    </View>
   );
 }
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { usePalette } from '../hooks/usePalette';
+import { useColorStyles } from '../hooks/useColorStyles';
 import { RADIUS } from '../utils/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -14,14 +14,14 @@ interface Props<Value> {
 }
 
 export function SegmentedControl<Value>({ role, label, options, value, onChange }: Props<Value>) {
-  const { surfaceVariant, surfaceRaised } = usePalette();
+  const { background } = useColorStyles();
   const isTabList = role === 'tab';
 
   return (
     <View
       role={isTabList ? 'tablist' : 'radiogroup'}
       aria-label={label}
-      style={[styles.track, { backgroundColor: surfaceVariant }]}
+      style={[styles.track, background.surfaceVariant]}
     >
       {options.map(option => {
         const isSelected = option.value === value;
@@ -37,12 +37,7 @@ export function SegmentedControl<Value>({ role, label, options, value, onChange 
             }}
             style={[styles.segment, options.length === 2 && styles.half]}
           >
-            <View
-              style={[
-                styles.thumb,
-                isSelected && [styles.raised, { backgroundColor: surfaceRaised }],
-              ]}
-            >
+            <View style={[styles.thumb, isSelected && [styles.raised, background.surfaceRaised]]}>
               <Text
                 preset="smallControl"
                 color={isSelected ? 'text' : 'textSecondary'}

@@ -1,6 +1,6 @@
 import { createContext, useContext, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { usePalette } from '../hooks/usePalette';
+import { useColorStyles } from '../hooks/useColorStyles';
 import { FONTS, type ColorName } from '../utils/theme';
 
 const TEXT_PRESETS = StyleSheet.create({
@@ -28,12 +28,12 @@ interface Props extends TextProps {
 const MaxFontScaleContext = createContext(0);
 
 export function Text({ preset = 'body', color = 'text', style, ...props }: Props) {
-  const palette = usePalette();
+  const { text } = useColorStyles();
   const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontScale}
-      style={[TEXT_PRESETS[preset], { color: palette[color] }, style]}
+      style={[TEXT_PRESETS[preset], text[color], style]}
       {...props}
     />
   );

@@ -16,7 +16,7 @@ export function Touchable({ role = 'button', style, ...props }: Props) {
   return (
     <Pressable
       role={role}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.target, style, pressed && !props.disabled && styles.pressed]}
       {...props}
     />
   );

@@ -1,7 +1,10 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 
 /** The first key element of every patient and evaluation query. Each write invalidates them all. */
 export const RECORDS_KEY = 'records';
+
+// The default is a timer, which delays each result by up to a frame.
+notifyManager.setScheduler(callback => void Promise.resolve().then(callback));
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({

@@ -1,12 +1,17 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SPACING, WIDE_BREAKPOINT } from '../utils/theme';
+import { createRequiredContext } from './createRequiredContext';
+
+type Layout = ReturnType<typeof useWindowLayout>;
+
+export const [LayoutContext, useLayout] = createRequiredContext<Layout>('LayoutContext');
 
 /** Below this content width, divided by the font scale, fields and readouts use smaller text. */
 const COMPACT_WIDTH = 340;
 
 /** Derives widths from the window, so that a plot is drawn at its size in the first frame. */
-export function useLayout() {
+export function useWindowLayout() {
   const { width, height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const availableWidth = width - insets.left - insets.right - 2 * SPACING.lg;

@@ -1,7 +1,16 @@
-import { keepPreviousData, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryKey,
+} from '@tanstack/react-query';
 import type { Page } from '../types/services';
 
 const PAGE_SIZE = 40;
+
+function flattenPages<Item>({ pages }: InfiniteData<Item[]>): Item[] {
+  return pages.flat();
+}
 
 /**
  * Reads a list a page at a time. `items` is undefined until the first page has been read. After
@@ -17,11 +26,12 @@ export function usePagedQuery<Item>(
     initialPageParam: 0,
     getNextPageParam: (lastPage, pages) =>
       lastPage.length === PAGE_SIZE ? pages.length * PAGE_SIZE : null,
+    select: flattenPages,
     placeholderData: keepPreviousData,
   });
 
   const loadNextPage = () => {
     if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
   };
-  return { items: data?.pages.flat(), isOutdated: isPlaceholderData, loadNextPage };
+  return { items: data, isOutdated: isPlaceholderData, loadNextPage };
 }

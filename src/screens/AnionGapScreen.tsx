@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Card } from '../components/Card';
+import { Deferred } from '../components/Deferred';
 import { DiscardDialog } from '../components/DiscardDialog';
 import { EntryProvider } from '../components/entry/EntryContext';
 import { FieldGroup } from '../components/entry/FieldGroup';
@@ -79,18 +80,21 @@ function AnionGap({ gas }: { gas: Gas }) {
     >
       <Columns>
         <>
-          <EntryProvider store={store} onSubmit={() => Keyboard.dismiss()}>
-            <FieldGroup fields={GAP_FIELD_NAMES} isLast />
+          <EntryProvider store={store}>
+            <FieldGroup fields={GAP_FIELD_NAMES} onSubmit={() => Keyboard.dismiss()} />
           </EntryProvider>
-          <GamblegramCard view={view} />
+          <Deferred>
+            <GamblegramCard view={view} />
+          </Deferred>
         </>
-        <>
+        <Deferred>
           <Card testID="gap-diagnosis" aria-live="polite">
             <DiagnosisHeading view={view} />
           </Card>
+
           <WorkingCard rows={describeAnionGapWorking(view)} />
           <NoteList notes={describeNotes(view.result, 'anionGap')} />
-        </>
+        </Deferred>
       </Columns>
       {dialogProps && <DiscardDialog {...dialogProps} />}
     </Screen>

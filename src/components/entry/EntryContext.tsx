@@ -5,23 +5,22 @@ import { useFocusChain, type FocusChain } from '../../hooks/useFocusChain';
 import type { FieldName } from '../../types/entry';
 import { FIELD_NAMES } from '../../utils/entry/fieldRules';
 
-interface Entry extends DraftStore {
+/** Never changes, so that a key press renders only the input that it changed. */
+interface InputControls extends Pick<DraftStore, 'dispatch'> {
   focusChain: FocusChain<FieldName>;
-  /** Called by the return key in the last field. */
-  onSubmit: () => void;
 }
 
-const [EntryContext, useEntry] = createRequiredContext<Entry>('EntryContext');
-export { useEntry };
-
-interface Props {
-  store: DraftStore;
-  onSubmit: () => void;
-  children: ReactNode;
-}
+const [EntryContext, useEntry] = createRequiredContext<DraftStore>('EntryContext');
+const [ControlsContext, useInputControls] = createRequiredContext<InputControls>('ControlsContext');
+export { useEntry, useInputControls };
 
 /** Binds the number fields inside it to one draft. */
-export function EntryProvider({ store, onSubmit, children }: Props) {
+export function EntryProvider({ store, children }: { store: DraftStore; children: ReactNode }) {
+  const { dispatch } = store;
   const focusChain = useFocusChain(FIELD_NAMES);
-  return <EntryContext value={{ ...store, focusChain, onSubmit }}>{children}</EntryContext>;
+  return (
+    <ControlsContext value={{ dispatch, focusChain }}>
+      <EntryContext value={store}>{children}</EntryContext>
+    </ControlsContext>
+  );
 }

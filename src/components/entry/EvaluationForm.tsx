@@ -1,6 +1,7 @@
 import { useRef, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollView } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import type { DraftStore } from '../../hooks/useDraft';
 import type { BloodGasInput } from '../../types/bloodGas';
 import type { Patient } from '../../types/records';
@@ -40,17 +41,17 @@ export function EvaluationForm(props: Props) {
   const { draft, dispatch } = store;
   const input = validateEntry(draft);
 
-  const submitForm = () => {
+  const submitForm = useLatestCallback(() => {
     if (!input) return;
     const calculatedAt = new Date().toISOString();
     Keyboard.dismiss();
     dispatch({ type: 'submit', calculatedAt });
     if (findUnitMismatch(draft)) scrollRef.current?.scrollTo({ y: 0 });
     else onSubmit(input, draft.sampledAt ?? calculatedAt);
-  };
+  });
 
   return (
-    <EntryProvider store={store} onSubmit={submitForm}>
+    <EntryProvider store={store}>
       <Screen
         scrollRef={scrollRef}
         header={header}
@@ -77,7 +78,7 @@ export function EvaluationForm(props: Props) {
           ) : (
             <NumberRow field="age" />
           )}
-          <NumberRow field="barometric" isLast />
+          <NumberRow field="barometric" onSubmit={submitForm} />
         </ListCard>
       </Screen>
     </EntryProvider>

@@ -1,48 +1,41 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { FieldName } from '../../types/entry';
-import { getVisibleError } from '../../utils/entry/validateEntry';
 import { SPACING } from '../../utils/theme';
-import { describeFieldError } from '../../utils/wording/fields';
-import { FieldMessage } from '../FieldMessage';
+import { describeField } from '../../utils/wording/fieldView';
 import { useEntry } from './EntryContext';
+import { FieldErrors } from './FieldErrors';
 import { NumberField } from './NumberField';
 
 interface Props {
   fields: readonly FieldName[];
-  /** The form ends with this group, so its last field submits. */
-  isLast?: boolean;
-  autoFocusField?: FieldName;
+  /** Focuses the first field. */
+  autoFocus?: boolean;
+  /** Set where the form ends with this group. Its last field calls it. */
+  onSubmit?: () => void;
   /** Shown after the tiles, on their line. */
   children?: ReactNode;
 }
 
 /** A line of number tiles, with their errors directly beneath. */
-export function FieldGroup({ fields, isLast, autoFocusField, children }: Props) {
+export function FieldGroup({ fields, autoFocus, onSubmit, children }: Props) {
+  const { draft } = useEntry();
   return (
     <View style={styles.group}>
       <View style={styles.tiles}>
         {fields.map(field => (
           <NumberField
             key={field}
-            field={field}
-            isLast={isLast && field === fields.at(-1)}
-            autoFocus={field === autoFocusField}
+            {...describeField(draft, field)}
+            autoFocus={autoFocus && field === fields[0]}
+            onSubmit={field === fields.at(-1) ? onSubmit : undefined}
           />
         ))}
         {children}
       </View>
-      {fields.map(field => (
-        <FieldErrorMessage key={field} field={field} />
-      ))}
+      <FieldErrors fields={fields} />
     </View>
   );
-}
-
-export function FieldErrorMessage({ field }: { field: FieldName }) {
-  const { draft } = useEntry();
-  const error = getVisibleError(draft, field);
-  return error && <FieldMessage message={describeFieldError(field, error, draft.unit)} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,36 +1,22 @@
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useInputFrame } from '../../hooks/useInputFrame';
 import { useLayout } from '../../hooks/useLayout';
 import { usePalette } from '../../hooks/usePalette';
-import type { FieldName } from '../../types/entry';
-import { getVisibleError } from '../../utils/entry/validateEntry';
 import { FONTS, SPACING } from '../../utils/theme';
-import { describeFieldHint, getFieldLevel, getTypedUnit } from '../../utils/wording/fields';
 import { ARROWS } from '../../utils/wording/phrases';
 import { Text } from '../Text';
-import { useEntry } from './EntryContext';
-import { NumberInput } from './NumberInput';
+import { NumberInput, type NumberInputProps } from './NumberInput';
 
 /** The narrowest tile at the default text size. Three fit across a 320-point screen. */
 export const MIN_FIELD_WIDTH = 86;
 
-interface Props {
-  field: FieldName;
-  isLast?: boolean;
-  autoFocus?: boolean;
-}
-
 /** A tile with a large number between its name and its normal range. */
-export function NumberField({ field, isLast, autoFocus }: Props) {
-  const { t } = useTranslation();
+export const NumberField = memo(function NumberField(props: NumberInputProps) {
+  const { name, unit, hint, level, hasError } = props;
   const { surface } = usePalette();
   const { isCompact, fontScale } = useLayout();
-  const { draft } = useEntry();
-  const hasError = getVisibleError(draft, field) !== null;
   const { frameStyle, setIsFocused } = useInputFrame(hasError, 'border');
-  const unit = getTypedUnit(draft, field);
-  const level = getFieldLevel(draft, field);
   const padding = isCompact ? styles.compactPadding : styles.padding;
   const captionPreset = isCompact ? 'smallCaption' : 'caption';
 
@@ -44,16 +30,14 @@ export function NumberField({ field, isLast, autoFocus }: Props) {
     >
       <View style={[styles.header, padding]}>
         <Text preset={isCompact ? 'captionStrong' : 'label'} style={styles.name}>
-          {t(`fields.${field}`)}
+          {name}
         </Text>
         <Text preset={captionPreset} color="textSecondary">
-          {unit && t(`units.${unit}`)}
+          {unit}
         </Text>
       </View>
       <NumberInput
-        field={field}
-        isLast={isLast}
-        autoFocus={autoFocus}
+        {...props}
         onFocusChange={setIsFocused}
         style={[styles.input, padding, isCompact && styles.compactInput]}
       />
@@ -64,12 +48,12 @@ export function NumberField({ field, isLast, autoFocus }: Props) {
               {ARROWS[level]}{' '}
             </Text>
           )}
-          {describeFieldHint(draft, field)}
+          {hint}
         </Text>
       </View>
     </View>
   );
-}
+});
 
 /** The input extends this far under the header and the hint, so the whole tile takes a tap. */
 const INPUT_OVERLAP = 26;

@@ -1,41 +1,42 @@
-import { useTranslation } from 'react-i18next';
-import type { FieldName } from '../../types/entry';
-import { getFieldUnit } from '../../utils/wording/fields';
+import type { FieldView } from '../../utils/wording/fieldView';
 import { Input, type InputProps } from '../Input';
-import { useEntry } from './EntryContext';
+import { useInputControls } from './EntryContext';
 
-interface Props extends Pick<InputProps, 'style' | 'placeholder' | 'autoFocus'> {
-  field: FieldName;
-  isLast?: boolean;
+export interface NumberInputProps extends FieldView {
+  autoFocus?: boolean;
+  /** Set on the last field of a form, whose return key then submits instead of moving on. */
+  onSubmit?: () => void;
+}
+
+interface Props extends NumberInputProps, Pick<InputProps, 'style' | 'placeholder'> {
   onFocusChange: (isFocused: boolean) => void;
 }
 
 /** Passes the typed text to the draft unchanged. */
-export function NumberInput({ field, isLast, onFocusChange, ...inputProps }: Props) {
-  const { t } = useTranslation();
-  const { draft, dispatch, focusChain, onSubmit } = useEntry();
-  const { text, exactValue } = draft.fields[field];
-  const name = t(`fields.${field}`);
-  const unit = getFieldUnit(field, draft.unit);
+export function NumberInput(props: Props) {
+  const { field, name, unit, text, isPrefilled, onSubmit, onFocusChange } = props;
+  const { dispatch, focusChain } = useInputControls();
 
   return (
     <Input
       ref={input => focusChain.registerInput(field, input)}
       testID={`input-${field.toLowerCase()}`}
-      aria-label={unit ? t('entry.fieldWithUnit', { name, unit: t(`units.${unit}`) }) : name}
+      aria-label={unit ? `${name}, ${unit}` : name}
       value={text}
+      placeholder={props.placeholder}
+      autoFocus={props.autoFocus}
       keyboardType="decimal-pad"
-      returnKeyType={isLast ? 'done' : 'next'}
-      submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}
-      selectTextOnFocus={exactValue !== null}
+      returnKeyType={onSubmit ? 'done' : 'next'}
+      submitBehavior={onSubmit ? 'blurAndSubmit' : 'submit'}
+      selectTextOnFocus={isPrefilled}
       onChangeText={newText => dispatch({ type: 'setText', field, text: newText })}
-      onSubmitEditing={isLast ? onSubmit : () => focusChain.focusNext(field)}
+      onSubmitEditing={onSubmit ?? (() => focusChain.focusNext(field))}
       onFocus={() => onFocusChange(true)}
       onBlur={() => {
         onFocusChange(false);
         dispatch({ type: 'blurField', field });
       }}
-      {...inputProps}
+      style={props.style}
     />
   );
 }

@@ -1,56 +1,59 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useInputFrame } from '../../hooks/useInputFrame';
 import { useLayout } from '../../hooks/useLayout';
-import type { FieldName } from '../../types/entry';
 import { FIELD_RULES } from '../../utils/entry/fieldRules';
-import { getVisibleError } from '../../utils/entry/validateEntry';
 import { FONTS, SPACING } from '../../utils/theme';
-import { describeFieldHint, getFieldUnit } from '../../utils/wording/fields';
+import { describeField } from '../../utils/wording/fieldView';
 import { SplitRow } from '../layout';
 import { Text } from '../Text';
 import { useEntry } from './EntryContext';
-import { FieldErrorMessage } from './FieldGroup';
-import { NumberInput } from './NumberInput';
+import { FieldErrors } from './FieldErrors';
+import { NumberInput, type NumberInputProps } from './NumberInput';
 
-/** A list row for a number that seldom changes. */
-export function NumberRow({ field, isLast }: { field: FieldName; isLast?: boolean }) {
-  const { t } = useTranslation();
-  const { fontScale } = useLayout();
+/** A list row for a number that seldom changes, with its error beneath. */
+export function NumberRow({ field, onSubmit }: Pick<NumberInputProps, 'field' | 'onSubmit'>) {
   const { draft } = useEntry();
-  const hasError = getVisibleError(draft, field) !== null;
-  const { frameStyle, setIsFocused } = useInputFrame(hasError, 'surface');
-  const unit = getFieldUnit(field, draft.unit);
-  const showsPlaceholder = !FIELD_RULES[field].isRequired && draft.fields[field].text === '';
-
   return (
     <View style={styles.row}>
-      <SplitRow>
-        <View style={[styles.labels, { flexBasis: 120 * fontScale }]}>
-          <Text>{t(`fields.${field}`)}</Text>
-          <Text preset="caption" color="textSecondary">
-            {describeFieldHint(draft, field)}
-          </Text>
-        </View>
-        <View style={[styles.frame, frameStyle, { width: 108 * fontScale }]}>
-          <NumberInput
-            field={field}
-            isLast={isLast}
-            placeholder={showsPlaceholder ? t('entry.optional') : undefined}
-            onFocusChange={setIsFocused}
-            style={[styles.input, !showsPlaceholder && styles.filledInput]}
-          />
-          {!showsPlaceholder && unit && (
-            <Text preset="caption" color="textSecondary">
-              {t(`units.${unit}`)}
-            </Text>
-          )}
-        </View>
-      </SplitRow>
-      <FieldErrorMessage field={field} />
+      <RowContent {...describeField(draft, field)} onSubmit={onSubmit} />
+      <FieldErrors fields={[field]} />
     </View>
   );
 }
+
+const RowContent = memo(function RowContent(props: NumberInputProps) {
+  const { field, name, unit, text, hint, hasError } = props;
+  const { t } = useTranslation();
+  const { fontScale } = useLayout();
+  const { frameStyle, setIsFocused } = useInputFrame(hasError, 'surface');
+  const showsPlaceholder = !FIELD_RULES[field].isRequired && text === '';
+
+  return (
+    <SplitRow>
+      <View style={[styles.labels, { flexBasis: 120 * fontScale }]}>
+        <Text>{name}</Text>
+        <Text preset="caption" color="textSecondary">
+          {hint}
+        </Text>
+      </View>
+      <View style={[styles.frame, frameStyle, { width: 108 * fontScale }]}>
+        <NumberInput
+          {...props}
+          placeholder={showsPlaceholder ? t('entry.optional') : undefined}
+          onFocusChange={setIsFocused}
+          style={[styles.input, !showsPlaceholder && styles.filledInput]}
+        />
+        {!showsPlaceholder && (
+          <Text preset="caption" color="textSecondary">
+            {unit}
+          </Text>
+        )}
+      </View>
+    </SplitRow>
+  );
+});
 
 const styles = StyleSheet.create({
   row: { gap: SPACING.xs, paddingVertical: SPACING.xs },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { SquareCheckIcon, SquareIcon } from '../../components/icons';
@@ -21,7 +22,13 @@ interface Props {
   onToggle: (index: number) => void;
 }
 
-export function ExportRow({ evaluation, index, today, isSelected, onToggle }: Props) {
+export const ExportRow = memo(function ExportRow({
+  evaluation,
+  index,
+  today,
+  isSelected,
+  onToggle,
+}: Props) {
   const palette = usePalette();
   const view = createGasView(evaluation, null, useSettings().pressureUnit);
 
@@ -54,7 +61,7 @@ export function ExportRow({ evaluation, index, today, isSelected, onToggle }: Pr
       </Card>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { marginBottom: SPACING.sm },

@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '../../components/Button';
+import { Deferred } from '../../components/Deferred';
 import { EmptyState } from '../../components/EmptyState';
 import { NewDraftButton } from '../../components/entry/NewDraftButton';
 import { StackHeader } from '../../components/Header';
@@ -86,24 +87,26 @@ function PatientDetail({ patientId }: { patientId: string }) {
         />
       )}
       {patient && evaluations && latest && (
-        <Columns>
-          <TrendSection
-            latest={latest}
-            earlierEvaluations={earlierEvaluations}
-            onLayout={onTrendLayout}
-          />
-          <>
-            <SectionHeader
-              title={t('table.title')}
-              caption={t('units.pressuresIn', { unit: t(`units.${pressureUnit}`) })}
+        <Deferred>
+          <Columns>
+            <TrendSection
+              latest={latest}
+              earlierEvaluations={earlierEvaluations}
+              onLayout={onTrendLayout}
             />
-            <EvaluationTable
-              evaluations={evaluations}
-              ageYears={patient.ageYears}
-              rowWindow={rowWindow}
-            />
-          </>
-        </Columns>
+            <>
+              <SectionHeader
+                title={t('table.title')}
+                caption={t('units.pressuresIn', { unit: t(`units.${pressureUnit}`) })}
+              />
+              <EvaluationTable
+                evaluations={evaluations}
+                ageYears={patient.ageYears}
+                rowWindow={rowWindow}
+              />
+            </>
+          </Columns>
+        </Deferred>
       )}
       {patientToDelete && (
         <DeletePatientDialog

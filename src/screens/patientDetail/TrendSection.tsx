@@ -6,6 +6,7 @@ import { PlotCard } from '../../components/Plot';
 import { Nomogram } from '../../components/result/Nomogram';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { useSettings } from '../../hooks/useSettings';
 import type { Evaluation } from '../../types/records';
 import { SERIES_IDS, type SeriesId } from '../../utils/plots/timeSeries';
@@ -22,6 +23,7 @@ export function TrendSection({ latest, earlierEvaluations, onLayout }: Props) {
   const { t } = useTranslation();
   const { pressureUnit } = useSettings();
   const [seriesId, setSeriesId] = useState<SeriesId | null>(null);
+  const paintedSeriesId = useAfterPaint(seriesId, null);
 
   return (
     <Stack onLayout={onLayout}>
@@ -38,8 +40,8 @@ export function TrendSection({ latest, earlierEvaluations, onLayout }: Props) {
         onChange={setSeriesId}
       />
       <PlotCard>
-        {seriesId ? (
-          <TimeChart seriesId={seriesId} evaluations={[latest, ...earlierEvaluations]} />
+        {paintedSeriesId ? (
+          <TimeChart seriesId={paintedSeriesId} evaluations={[latest, ...earlierEvaluations]} />
         ) : (
           <Nomogram
             view={createGasView(latest, null, pressureUnit)}

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 
@@ -12,7 +12,10 @@ export interface RowWindow {
 const ROW_HEIGHT = 54;
 const ESTIMATED_TREND_HEIGHT = 400;
 
-/** The rows kept mounted above the screen, and the rows scrolled between two updates. */
+/** The least height that the bars and the table's headings take from the window. */
+const MIN_BARS_HEIGHT = 240;
+
+/** The rows kept mounted beyond each edge of the screen, and the rows scrolled between two updates. */
 const OVERSCAN_ROW_COUNT = 6;
 const STEP_ROW_COUNT = 3;
 
@@ -22,15 +25,19 @@ const STEP_ROW_COUNT = 3;
  */
 export function useRowWindow(loadedRowCount: number, loadNextPage: () => void) {
   const { isWide, fontScale, windowHeight } = useLayout();
-  const [trendHeight, setTrendHeight] = useState(ESTIMATED_TREND_HEIGHT);
+  const [trendHeight, setTrendHeight] = useState<number | null>(null);
   const [scrollOffset, setScrollOffset] = useState(0);
 
   const rowHeight = Math.ceil(ROW_HEIGHT * Math.max(1, fontScale));
   const stepHeight = STEP_ROW_COUNT * rowHeight;
-  const tableOffset = scrollOffset - (isWide ? 0 : trendHeight);
-  const overscan = scrollOffset > 0 ? OVERSCAN_ROW_COUNT : 0;
+  const tableOffset = scrollOffset - (isWide ? 0 : (trendHeight ?? ESTIMATED_TREND_HEIGHT));
+  // The first render has the visible rows only.
+  const overscan = trendHeight === null ? 0 : OVERSCAN_ROW_COUNT;
   const startIndex = Math.max(0, Math.floor(tableOffset / rowHeight) - STEP_ROW_COUNT - overscan);
-  const endIndex = Math.max(1, Math.floor((tableOffset + windowHeight) / rowHeight) + overscan);
+  const endIndex = Math.max(
+    1,
+    Math.ceil((tableOffset + windowHeight - MIN_BARS_HEIGHT) / rowHeight) + overscan,
+  );
 
   const needsMoreRows = endIndex + OVERSCAN_ROW_COUNT >= loadedRowCount;
   useEffect(() => {
@@ -44,7 +51,8 @@ export function useRowWindow(loadedRowCount: number, loadNextPage: () => void) {
       setScrollOffset(Math.ceil(nativeEvent.contentOffset.y / stepHeight) * stepHeight),
     onTrendLayout: ({ nativeEvent }: LayoutChangeEvent) => {
       // A screen that is covered by another reports a height of 0.
-      if (nativeEvent.layout.height > 0) setTrendHeight(nativeEvent.layout.height);
+      const { height } = nativeEvent.layout;
+      if (height > 0) startTransition(() => setTrendHeight(height));
     },
   };
 }

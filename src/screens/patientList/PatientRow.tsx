@@ -1,4 +1,5 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
@@ -18,7 +19,7 @@ interface Props {
   onDelete: (patient: PatientSummary) => void;
 }
 
-export function PatientRow({ patient, today, onDelete }: Props) {
+export const PatientRow = memo(function PatientRow({ patient, today, onDelete }: Props) {
   const { id, ageYears, latestEvaluation, evaluationCount } = patient;
   const { t } = useTranslation();
   const navigation = useNavigation<NavigationProp<PatientsStackParams>>();
@@ -45,7 +46,7 @@ export function PatientRow({ patient, today, onDelete }: Props) {
       </Card>
     </SwipeToDelete>
   );
-}
+});
 
 const styles = StyleSheet.create({
   footer: { alignItems: 'flex-end', columnGap: 0 },

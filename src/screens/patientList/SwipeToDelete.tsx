@@ -1,13 +1,17 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { RectButton, Swipeable } from 'react-native-gesture-handler';
-import { Text } from '../../components/Text';
+import { Animated, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import useLatestCallback from 'use-latest-callback';
+import { TrashIcon } from '../../components/icons';
+import { Touchable } from '../../components/Touchable';
 import { usePalette } from '../../hooks/usePalette';
 import { RADIUS, SPACING } from '../../utils/theme';
 
+const ACTIVATION_DISTANCE = 15;
+const DELETE_DISTANCE = 60;
+
 interface Props {
-  /** One element, as `RectButton` requires. */
   children: ReactNode;
   onPress: () => void;
   /** Called by a swipe to the left, and by the screen reader's Delete action. */
@@ -15,52 +19,59 @@ interface Props {
   testID: string;
 }
 
+/** One pan gesture. The library's Swipeable mounts three handlers and four animated views a row. */
 export function SwipeToDelete({ children, onPress, onDelete, testID }: Props) {
   const { t } = useTranslation();
   const palette = usePalette();
-  const [isPressed, setIsPressed] = useState(false);
+  const requestDelete = useLatestCallback(onDelete);
+  const [translateX] = useState(() => new Animated.Value(0));
+  const [isSwiping, setIsSwiping] = useState(false);
+
+  const swipe = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX(-ACTIVATION_DISTANCE)
+    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => setIsSwiping(true))
+    .onUpdate(({ translationX }) => translateX.setValue(Math.min(0, translationX)))
+    .onEnd(({ translationX }, wasCompleted) => {
+      if (wasCompleted && translationX < -DELETE_DISTANCE) requestDelete();
+      Animated.timing(translateX, { toValue: 0, duration: 200, useNativeDriver: false }).start(() =>
+        setIsSwiping(false),
+      );
+    });
 
   return (
-    <Swipeable
-      containerStyle={styles.container}
-      overshootRight={false}
-      useNativeAnimations={false}
-      renderRightActions={() => (
-        <View aria-hidden style={[styles.action, { backgroundColor: palette.error }]}>
-          <Text preset="strong" color="surface">
-            {t('actions.delete')}
-          </Text>
-        </View>
-      )}
-      onSwipeableOpen={(_, swipeable) => {
-        swipeable.close();
-        onDelete();
-      }}
-    >
-      {/* A Pressable would also fire at the end of a swipe. */}
-      <RectButton
-        testID={testID}
-        accessible
-        accessibilityRole="button"
-        accessibilityActions={[{ name: 'delete', label: t('actions.delete') }]}
-        onAccessibilityAction={onDelete}
-        onActiveStateChange={setIsPressed}
-        onPress={onPress}
-        style={isPressed && styles.pressed}
-      >
-        {children}
-      </RectButton>
-    </Swipeable>
+    <GestureDetector gesture={swipe} touchAction="pan-y">
+      <View style={styles.row}>
+        {isSwiping && (
+          <View
+            style={[StyleSheet.absoluteFill, styles.action, { backgroundColor: palette.error }]}
+          >
+            <TrashIcon size={24} color={palette.surface} />
+          </View>
+        )}
+        <Animated.View style={{ transform: [{ translateX }] }}>
+          <Touchable
+            testID={testID}
+            disabled={isSwiping}
+            accessibilityActions={[{ name: 'delete', label: t('actions.delete') }]}
+            onAccessibilityAction={requestDelete}
+            onPress={onPress}
+          >
+            {children}
+          </Touchable>
+        </Animated.View>
+      </View>
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { marginBottom: SPACING.md, borderRadius: RADIUS.card },
+  row: { marginBottom: SPACING.md },
   action: {
+    alignItems: 'flex-end',
     justifyContent: 'center',
-    marginLeft: SPACING.sm,
-    paddingHorizontal: SPACING.xl,
+    paddingRight: SPACING.xl,
     borderRadius: RADIUS.card,
   },
-  pressed: { opacity: 0.6 },
 });

@@ -5,7 +5,6 @@ import { WorkingCard } from '../../components/result/WorkingCard';
 import type { Evaluation } from '../../types/records';
 import type { GasView } from '../../types/wording';
 import { describeHco3Working } from '../../utils/wording/acidBaseWorking';
-import { describeCompensationWorking } from '../../utils/wording/compensationWorking';
 
 interface Props {
   view: GasView;
@@ -24,7 +23,7 @@ export function AcidBaseSegment({ view, earlierEvaluations }: Props) {
           currentLabel={t('trend.current')}
         />
       </PlotCard>
-      <WorkingCard rows={[describeHco3Working(view), describeCompensationWorking(view)]} />
+      <WorkingCard rows={[describeHco3Working(view)]} />
     </>
   );
 }

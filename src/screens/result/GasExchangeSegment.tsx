@@ -44,6 +44,7 @@ export function GasExchangeSegment({ view, onEditValues }: Props) {
         />
       </PlotCard>
       <NoteList notes={describeNotes(view.result, 'oxygen')} />
+
       <WorkingCard rows={describeGasExchangeWorking(view)} />
     </>
   );

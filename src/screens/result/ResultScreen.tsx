@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
+import { Deferred } from '../../components/Deferred';
 import { NewDraftButton } from '../../components/entry/NewDraftButton';
 import { Columns } from '../../components/layout';
 import { DecisionAidBanner } from '../../components/result/DecisionAidBanner';
@@ -9,6 +10,7 @@ import { MAX_TREND_SAMPLES } from '../../components/result/Nomogram';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useEarlierEvaluations } from '../../hooks/evaluationQueries';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { useGas, type Gas } from '../../hooks/useGas';
 import { useLayout } from '../../hooks/useLayout';
 import type { RootScreenProps } from '../../types/navigation';
@@ -17,6 +19,7 @@ import { Causes } from './Causes';
 import { DiagnosisSegment } from './DiagnosisSegment';
 import { EvaluationMenu } from './EvaluationMenu';
 import { GasExchangeSegment } from './GasExchangeSegment';
+import { Panel } from './Panel';
 import { ResultActions } from './ResultActions';
 import { SummaryCard } from './SummaryCard';
 import { useSegmentScroll } from './useSegmentScroll';
@@ -44,6 +47,8 @@ function Result({ gas, onEditValues }: { gas: Gas; onEditValues: () => void }) {
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>(
     record.pao2MmHg === null ? 'acidBase' : 'gasExchange',
   );
+  // On a phone the causes start below the fold, so they can appear a frame after the working.
+  const paintedSegment = useAfterPaint(segment, segment);
 
   return (
     <Screen
@@ -89,14 +94,23 @@ function Result({ gas, onEditValues }: { gas: Gas; onEditValues: () => void }) {
               scrollPastSummary();
             }}
           />
-          {segment === 'gasExchange' && (
-            <GasExchangeSegment view={view} onEditValues={onEditValues} />
-          )}
-          {segment === 'acidBase' && (
-            <AcidBaseSegment view={view} earlierEvaluations={earlierEvaluations ?? []} />
-          )}
-          {segment === 'diagnosis' && <DiagnosisSegment view={view} />}
-          {segment === 'diagnosis' && !isWide && <Causes result={view.result} />}
+
+          <Deferred>
+            <Panel isVisible={segment === 'gasExchange'}>
+              <GasExchangeSegment view={view} onEditValues={onEditValues} />
+            </Panel>
+            <Panel isVisible={segment === 'acidBase'}>
+              <AcidBaseSegment view={view} earlierEvaluations={earlierEvaluations ?? []} />
+            </Panel>
+            <Panel isVisible={segment === 'diagnosis'}>
+              <DiagnosisSegment view={view} />
+            </Panel>
+            {!isWide && (
+              <Panel isVisible={segment === 'diagnosis' && paintedSegment === segment}>
+                <Causes result={view.result} />
+              </Panel>
+            )}
+          </Deferred>
         </>
       </Columns>
     </Screen>

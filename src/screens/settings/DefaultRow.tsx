@@ -63,8 +63,8 @@ function DefaultDialog({ field, settingKey, onClose }: Props & { onClose: () => 
       }}
       onCancel={onClose}
     >
-      <EntryProvider store={store} onSubmit={saveDefault}>
-        <FieldGroup fields={[field]} isLast autoFocusField={field} />
+      <EntryProvider store={store}>
+        <FieldGroup fields={[field]} autoFocus onSubmit={saveDefault} />
       </EntryProvider>
     </Dialog>
   );

@@ -8,11 +8,12 @@ import {
   interpolatePoint,
   movePoint,
 } from './geometry';
-import { drawCircle, drawLines, drawPolygons, drawText } from './svg';
+import { drawCircle, drawDots, drawLines, drawPolygons, drawText } from './svg';
 
 export const CURRENT_MARKER_RADIUS = 11;
 const NUMBERED_MARKER_RADIUS = 8.5;
 const DOT_RADIUS = 3;
+const FADED_RADIUS = 2;
 
 /** A longer series is not numbered, and all but its latest samples fade so that it stays legible. */
 export const MAX_NUMBERED_SAMPLES = 12;
@@ -44,8 +45,7 @@ export function drawMarkers(points: Point[], palette: Palette, numbers: number[]
       return { point, radius: CURRENT_MARKER_RADIUS, markup };
     }
     if (index < fadedCount) {
-      const markup = drawCircle(point, 2, { fill: palette.textSecondary, 'fill-opacity': 0.6 });
-      return { point, radius: 2, markup };
+      return { point, radius: FADED_RADIUS, markup: '' };
     }
 
     const label = String(numbers[index] ?? index + 1);
@@ -58,8 +58,12 @@ export function drawMarkers(points: Point[], palette: Palette, numbers: number[]
     return { point, radius: NUMBERED_MARKER_RADIUS, markup };
   });
 
+  const fadedDots = drawDots(points.slice(0, fadedCount), FADED_RADIUS, {
+    fill: palette.textSecondary,
+    'fill-opacity': 0.6,
+  });
   return {
-    markup: markers.map(marker => marker.markup).join(''),
+    markup: fadedDots + markers.map(marker => marker.markup).join(''),
     boxes: markers.map(({ point, radius }) => createBox(point, [2 * radius, 2 * radius])),
   };
 }

@@ -71,6 +71,13 @@ export function drawCircle([cx, cy]: Point, r: number, attributes: Attributes): 
   return drawElement('circle', { cx, cy, r, ...attributes });
 }
 
+/** Draws a circle of `radius` at each of `centers`, all as one element. */
+export function drawDots(centers: Point[], radius: number, attributes: Attributes): string {
+  const arcs = [2, -2].map(factor => `a${radius} ${radius} 0 1 0 ${factor * radius} 0`).join('');
+  const d = centers.map(([x, y]) => formatPath([[x - radius, y]]) + arcs).join('');
+  return d && drawElement('path', { d, ...attributes });
+}
+
 export function drawBox([x, y, right, bottom]: Box, attributes: Attributes): string {
   return drawElement('rect', { x, y, width: right - x, height: bottom - y, ...attributes });
 }

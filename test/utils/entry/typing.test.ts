@@ -3,7 +3,8 @@ import {
   validateDraftField,
   validateEntry,
 } from '../../../src/utils/entry/validateEntry';
-import { describeFieldError, describeFieldHint } from '../../../src/utils/wording/fields';
+import { describeFieldError } from '../../../src/utils/wording/fields';
+import { describeField } from '../../../src/utils/wording/fieldView';
 import { applyActions, createEmptyDraft, typeValues } from '../../support/drafts';
 import { MMHG_PER_KPA, normaliseSpaces } from '../../support/gases';
 
@@ -98,7 +99,7 @@ test.each([
   ['albumin', '40', '40 g/L = 4.0 g/dL'],
   ['albumin', '4', '4.0 g/dL'],
 ])('%s "%s" is echoed as "%s"', (field, text, echo) => {
-  expect(normaliseSpaces(describeFieldHint(typeField(field, text), field))).toBe(echo);
+  expect(normaliseSpaces(describeField(typeField(field, text), field).hint)).toBe(echo);
 });
 
 test.each([
