@@ -25,6 +25,10 @@ if (parameters.has('samples')) {
 // Detaches inactive tabs, as on a phone. It is off by default in a browser.
 enableScreens();
 
+// Headless Chromium can withhold idle callbacks indefinitely, which stalls every FlatList.
+const requestIdle = window.requestIdleCallback;
+window.requestIdleCallback &&= callback => requestIdle(callback, { timeout: 50 });
+
 createRoot(document.querySelector('#root') ?? document.body).render(
   <App services={{ repository, pdfExporter: browserPdfExporter }} />,
 );

@@ -25,6 +25,15 @@ export class AppDriver {
     await this.getById('input-ph').waitFor();
   }
 
+  /** Resolves once the page has stopped changing, which includes its deferred content. */
+  async waitUntilSettled(): Promise<void> {
+    let html = await this.page.content();
+    for (let previousHtml = ''; html !== previousHtml; html = await this.page.content()) {
+      previousHtml = html;
+      await this.page.waitForTimeout(150);
+    }
+  }
+
   /** Replaces the text of each field key by key. */
   async typeValues(values: TypedValues): Promise<void> {
     for (const [field, text] of Object.entries(values)) {

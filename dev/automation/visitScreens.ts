@@ -15,8 +15,12 @@ interface Visit {
 const LONG_LABEL = 'Cardiothoracic intensive care, side room 12, by the window B';
 
 /** Takes a fresh install through every screen and state, other than a database that cannot open. */
-export async function visitScreens(visit: Visit): Promise<void> {
-  const { app, unit, fontScale } = visit;
+export async function visitScreens({ app, unit, fontScale, onScreen }: Visit): Promise<void> {
+  const visit = {
+    app,
+    unit,
+    onScreen: (name: string) => app.waitUntilSettled().then(() => onScreen(name)),
+  };
   const query = fontScale ? `fontScale=${fontScale}` : '';
   await app.openApp(`?${query}`);
   await app.getById(`unit-${unit.toLowerCase()}`).click();

@@ -23,7 +23,10 @@ interface Props {
   onCancel: () => void;
 }
 
-/** Open while it is mounted, so that its state starts afresh each time. */
+/**
+ * Open while it is mounted, so that its state starts afresh each time. It is not animated, because
+ * iOS cannot present one dialog while another is still leaving.
+ */
 export function Dialog(props: Props) {
   const { title, message, error, children, hasList, action, cancelLabel, onCancel } = props;
   const { t } = useTranslation();
@@ -41,7 +44,6 @@ export function Dialog(props: Props) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
       aria-label={title}
       onRequestClose={onCancel}
     >

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import { useAfterPaint } from '../hooks/useAfterPaint';
 
@@ -9,6 +10,8 @@ interface Props<Item> extends Omit<FlatListProps<Item>, 'data'> {
 export function PagedList<Item>({ query, ...listProps }: Props<Item>) {
   // The screen, or a character typed in its search field, paints before the rows do.
   const items = useAfterPaint(query.items, undefined);
+  // Rows far off screen are mounted only once the user scrolls, so that a search updates few.
+  const [hasScrolled, setHasScrolled] = useState(false);
   if (!items) return null;
   return (
     <FlatList
@@ -18,7 +21,8 @@ export function PagedList<Item>({ query, ...listProps }: Props<Item>) {
       onEndReached={query.loadNextPage}
       initialNumToRender={6}
       maxToRenderPerBatch={4}
-      windowSize={2}
+      windowSize={hasScrolled ? 7 : 2}
+      onScroll={() => setHasScrolled(true)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       {...listProps}

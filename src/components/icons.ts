@@ -2,7 +2,6 @@
 export type { LucideIcon as Icon } from 'lucide-react-native';
 export { default as ArrowRightLeftIcon } from 'lucide-react-native/icons/arrow-right-left';
 export { default as ChartSplineIcon } from 'lucide-react-native/icons/chart-spline';
-export { default as CheckIcon } from 'lucide-react-native/icons/check';
 export { default as ChevronLeftIcon } from 'lucide-react-native/icons/chevron-left';
 export { default as ChevronRightIcon } from 'lucide-react-native/icons/chevron-right';
 export { default as CircleAlertIcon } from 'lucide-react-native/icons/circle-alert';
