@@ -28,7 +28,8 @@ function buildBundle(platform: Platform): string[] {
   const bytecodePath = `${OUTPUT_DIRECTORY}/${platform}.hbc`;
   runReactNative(
     `bundle --platform ${platform} --dev false --minify false --entry-file index.js ` +
-      `--bundle-output ${bundlePath} --sourcemap-output ${bundlePath}.map`,
+      `--bundle-output ${bundlePath} --sourcemap-output ${bundlePath}.map ` +
+      `--assets-dest ${OUTPUT_DIRECTORY}/${platform}-assets`,
   );
 
   const hermesc = `node_modules/hermes-compiler/hermesc/${HERMESC_PATHS[process.platform]}`;

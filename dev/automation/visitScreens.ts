@@ -112,6 +112,9 @@ async function visitResult(visit: Visit) {
   await app.getButton('More actions').click();
   await visitDialog(visit, 'evaluation-menu', 'Delete evaluation');
   await visitDialog(visit, 'delete-evaluation');
+  await app.getButton('Edit values').click();
+  await onScreen('edit-values');
+  await app.getButton('Back').click();
   await app.getButton('Back').click();
 }
 
@@ -151,6 +154,17 @@ async function visitExport({ app, onScreen }: Visit) {
   await app.getById('button-export').click();
   await app.page.getByRole('checkbox').first().click();
   await onScreen('export');
+
+  await app.page.evaluate(() => {
+    const { fetch } = window;
+    window.fetch = () => {
+      window.fetch = fetch;
+      return Promise.reject(new Error('Simulated export failure.'));
+    };
+  });
+  await app.getById('button-share-pdf').click();
+  await app.getByText('Export failed, try again').waitFor();
+  await onScreen('export-failed');
 
   // A route with no response keeps the export in progress.
   await app.page.route(PDF_ROUTE, () => undefined);

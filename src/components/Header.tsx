@@ -65,8 +65,8 @@ export function StackHeader({ title, subtitle, badge, children }: StackHeaderPro
 const TITLE_PADDING = 10;
 
 const styles = StyleSheet.create({
-  tabHeader: { minHeight: MIN_TOUCH_SIZE, marginTop: SPACING.lg, marginBottom: SPACING.sm },
-  stackHeader: { marginLeft: -SPACING.lg, paddingVertical: SPACING.xs },
+  tabHeader: { minHeight: MIN_TOUCH_SIZE, marginTop: SPACING.lg, marginBottom: SPACING.md },
+  stackHeader: { marginLeft: -SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center' },
   titleLine: { flex: 1, flexWrap: 'wrap', columnGap: SPACING.sm, paddingVertical: TITLE_PADDING },
   title: { flexShrink: 1 },

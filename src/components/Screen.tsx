@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
   },
   wide: { maxWidth: MAX_CONTENT_WIDTH.twoColumns + 2 * SPACING.lg },
-  content: { flexGrow: 1, gap: SPACING.md, paddingTop: SPACING.sm },
+  content: { flexGrow: 1, gap: SPACING.md, paddingTop: SPACING.xs },
   bar: { borderTopWidth: 1 },
   footer: { gap: SPACING.sm, paddingVertical: SPACING.md },
 });

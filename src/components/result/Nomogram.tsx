@@ -37,14 +37,14 @@ export function Nomogram({ view, earlierEvaluations, extent, currentLabel }: Pro
         svg={buildNomogramSvg({ samples, unit: view.unit, extent }, options)}
         summary={describeNomogram(view, count)}
       />
-      <View style={styles.legend}>
-        <LegendItem isSolid label={currentLabel} />
-        {count > 0 && (
+      {count > 0 && (
+        <View style={styles.legend}>
+          <LegendItem isSolid label={currentLabel} />
           <LegendItem
             label={isTruncated ? t('trend.truncated', { count }) : t('trend.earlier', { count })}
           />
-        )}
-      </View>
+        </View>
+      )}
     </>
   );
 }

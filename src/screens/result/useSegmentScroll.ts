@@ -3,7 +3,7 @@ import type { LayoutChangeEvent, ScrollView } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 
 /** Where the summary takes more of the window's height than this, it leaves no room for a plot. */
-const MAX_SUMMARY_FRACTION = 0.33;
+const MAX_SUMMARY_FRACTION = 0.36;
 
 /** Brings a newly selected segment into view on a small screen, or with large text. */
 export function useSegmentScroll() {

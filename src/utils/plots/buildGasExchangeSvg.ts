@@ -82,6 +82,7 @@ function createGasExchangeFrame(
       },
       values: [step.pao2MmHg, step.alveolarPo2, ...earlierSamples.map(item => item.pao2MmHg)],
       unit,
+      tickSpacing: 46,
     },
     {
       title: t('readouts.paco2'),

@@ -116,7 +116,7 @@ describe('no verdict contradicts the displayed numbers', () => {
       const categoryIndex = [pf >= moderate, pf >= mild, pf > normal].filter(Boolean).length;
       expect(step.pfCategory).toBe(['severe', 'moderate', 'mild', 'normal'][categoryIndex]);
 
-      const expectedAa = /^Expected ([\d.]+) at age\s\d+:/.exec(
+      const expectedAa = /^Expected ([\d.]+) at age\s\d+,/.exec(
         describeGasExchangeWorking(view)[0].lines[0],
       );
       if (expectedAa) expect(step.aaVerdict === 'raised').toBe(aa > Number(expectedAa[1]));
