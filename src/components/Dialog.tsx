@@ -7,7 +7,7 @@ import { SPACING } from '../utils/theme';
 import { Button, ButtonRow, type ButtonProps } from './Button';
 import { Card } from './Card';
 import { Notice } from './Notice';
-import { FixedBarText, Text } from './Text';
+import { FixedBarText, ScalableText, Text } from './Text';
 
 interface Props {
   title: string;
@@ -33,10 +33,10 @@ export function Dialog(props: Props) {
   const { scrim } = usePalette();
   const insets = useSafeAreaInsets();
   const content = (
-    <>
+    <ScalableText>
       {message !== undefined && <Text color="textSecondary">{message}</Text>}
       {children}
-    </>
+    </ScalableText>
   );
 
   return (

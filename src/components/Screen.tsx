@@ -53,7 +53,7 @@ export function Screen(props: Props) {
       ]}
     >
       <FixedBarText>
-        <View style={centered}>{header}</View>
+        <View style={[centered, styles.header]}>{header}</View>
       </FixedBarText>
       {hasList ? (
         <View style={[centered, styles.fill, styles.content]}>{children}</View>
@@ -104,6 +104,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
   },
   wide: { maxWidth: MAX_CONTENT_WIDTH.twoColumns + 2 * SPACING.lg },
+  header: { zIndex: 1 },
   content: { flexGrow: 1, gap: SPACING.md, paddingTop: SPACING.xs },
   bar: { borderTopWidth: 1 },
   footer: { gap: SPACING.sm, paddingVertical: SPACING.md },

@@ -24,8 +24,8 @@ interface Props extends TextProps {
   color?: ColorName;
 }
 
-/** 0 is React Native's value for no limit. */
-const MaxFontScaleContext = createContext(0);
+const NO_LIMIT = 0;
+const MaxFontScaleContext = createContext(NO_LIMIT);
 
 export function Text({ preset = 'body', color = 'text', style, ...props }: Props) {
   const { text } = useColorStyles();
@@ -42,4 +42,9 @@ export function Text({ preset = 'body', color = 'text', style, ...props }: Props
 /** Limits the text size in bars that do not scroll, so that they leave room for the content. */
 export function FixedBarText({ children }: { children: ReactNode }) {
   return <MaxFontScaleContext value={1.3}>{children}</MaxFontScaleContext>;
+}
+
+/** Lifts that limit for scrolling content that a bar opens, such as a dialog's. */
+export function ScalableText({ children }: { children: ReactNode }) {
+  return <MaxFontScaleContext value={NO_LIMIT}>{children}</MaxFontScaleContext>;
 }

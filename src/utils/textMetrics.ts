@@ -2,7 +2,7 @@
 const WIDTH_CLASSES: [characters: string, width: number][] = [
   [' \u00A0iljI', 0.29],
   ['.,:·', 0.33],
-  ['frt()/', 0.41],
+  ['frt()/|;', 0.41],
   ['₂₃⁺⁻-1', 0.48],
   ['–aceksvxyz', 0.6],
   ['bdghnopqu', 0.63],

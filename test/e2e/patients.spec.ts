@@ -165,9 +165,13 @@ test('long lists mount few rows, and scroll to their end', async ({ app, page })
   });
   await expectText(app.getById('evaluation-row').last(), oldestPh.toFixed(2), String(oldestPaco2));
   expect(await app.getById('evaluation-row').count()).toBeLessThan(40);
+  await expect(app.getById('pinned-header').getByText('PaCO₂')).toBeInViewport();
 
   await app.getButton('Back').click();
   await page.mouse.move(200, 600);
   await scrollUntil(() => expect(app.getPatientRow('Bed 130')).toBeInViewport({ timeout: 50 }));
   expect(await app.getById('patient-row').count()).toBeLessThan(60);
+
+  await app.typeValues({ search: '2' });
+  await expect(app.getPatientRow('Bed 2')).toBeInViewport();
 });

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../src/App';
 import { createFakePdfExporter } from '../fakes/createFakePdfExporter';
 import { createFakeRepository } from '../fakes/createFakeRepository';
@@ -23,12 +23,16 @@ export async function renderApp() {
   return services;
 }
 
+function pressElement(element) {
+  return act(async () => fireEvent.press(element));
+}
+
 export async function pressById(testId) {
-  fireEvent.press(await screen.findByTestId(testId));
+  await pressElement(await screen.findByTestId(testId));
 }
 
 export async function pressByText(text) {
-  fireEvent.press(await screen.findByText(text));
+  await pressElement(await screen.findByText(text));
 }
 
 export async function fillInputs(values) {

@@ -49,6 +49,7 @@ export function PatientPicker({ title, newPatientParams, children, onSelect, onC
       <SearchField value={search} onChange={setSearch} />
       <PagedList
         query={patients}
+        search={search}
         style={styles.list}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={<NoPatients isSearching={search !== ''} />}

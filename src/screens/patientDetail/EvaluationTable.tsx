@@ -6,22 +6,26 @@ import { useLayout } from '../../hooks/useLayout';
 import { usePalette } from '../../hooks/usePalette';
 import { useToday } from '../../hooks/useToday';
 import type { Evaluation } from '../../types/records';
-import { TimeCell, TimeHeader, ValueCells, ValueHeaders } from './TableCells';
+import { TimeCell, ValueCells } from './TableCells';
+import { getTimeColumnWidth } from './tableColumns';
+import { TimeHeader, ValueHeaders } from './TableHeader';
 import type { RowWindow } from './useRowWindow';
 
 interface Props {
   evaluations: Evaluation[];
   ageYears: number | null;
   rowWindow: RowWindow;
+  onColumnScroll: (offset: number) => void;
 }
 
 /** The time column is fixed, and the other nine scroll together beside it. */
-export function EvaluationTable({ evaluations, ageYears, rowWindow }: Props) {
+export function EvaluationTable({ evaluations, ageYears, rowWindow, onColumnScroll }: Props) {
   const { t } = useTranslation();
   const { border } = usePalette();
   const { fontScale } = useLayout();
   const today = useToday();
   const { rowHeight, startIndex, endIndex } = rowWindow;
+  const timeWidth = getTimeColumnWidth(evaluations, today) * fontScale;
   const mountedRows = evaluations.slice(startIndex, endIndex);
   const bodyStyle = { height: evaluations.length * rowHeight, paddingTop: startIndex * rowHeight };
   const rowStyle = { height: rowHeight, borderColor: border, borderTopWidth: 1 };
@@ -29,7 +33,7 @@ export function EvaluationTable({ evaluations, ageYears, rowWindow }: Props) {
   return (
     <>
       <Card testID="evaluation-table" style={styles.table}>
-        <View style={[styles.timeColumn, { borderColor: border }]}>
+        <View style={[styles.timeColumn, { borderColor: border, width: timeWidth }]}>
           <TimeHeader />
           <View style={bodyStyle}>
             {mountedRows.map(evaluation => (
@@ -43,9 +47,15 @@ export function EvaluationTable({ evaluations, ageYears, rowWindow }: Props) {
             ))}
           </View>
         </View>
-        <ScrollView testID="table-scroll" horizontal tabIndex={0}>
+        <ScrollView
+          testID="table-scroll"
+          horizontal
+          tabIndex={0}
+          scrollEventThrottle={16}
+          onScroll={({ nativeEvent }) => onColumnScroll(nativeEvent.contentOffset.x)}
+        >
           <View>
-            <ValueHeaders fontScale={fontScale} />
+            <ValueHeaders />
             <View style={bodyStyle}>
               {mountedRows.map(evaluation => (
                 <ValueCells

@@ -2,24 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Animated } from 'react-native';
 import { Button, ButtonRow } from '../../components/Button';
 import { Deferred } from '../../components/Deferred';
 import { EmptyState } from '../../components/EmptyState';
 import { NewDraftButton } from '../../components/entry/NewDraftButton';
-import { StackHeader } from '../../components/Header';
-import { IconButton } from '../../components/IconButton';
-import { ChartSplineIcon, TrashIcon } from '../../components/icons';
+import { ChartSplineIcon } from '../../components/icons';
 import { Columns } from '../../components/layout';
-import { DeletePatientDialog } from '../../components/patients/DeletePatientDialog';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useEvaluationList } from '../../hooks/evaluationQueries';
 import { usePatient } from '../../hooks/patientQueries';
 import { useSettings } from '../../hooks/useSettings';
 import type { PatientsStackParams } from '../../types/navigation';
-import type { PatientSummary } from '../../types/records';
-import { describePatient } from '../../utils/wording/patients';
 import { EvaluationTable } from './EvaluationTable';
+import { PatientHeader } from './PatientHeader';
+import { PinnedTableHeader } from './TableHeader';
 import { TrendSection } from './TrendSection';
 import { useRowWindow } from './useRowWindow';
 
@@ -36,11 +34,11 @@ function PatientDetail({ patientId }: { patientId: string }) {
   const { pressureUnit } = useSettings();
   const patient = usePatient(patientId);
   const { items: evaluations, loadNextPage } = useEvaluationList(patientId);
-  const { rowWindow, onScroll, onTrendLayout } = useRowWindow(
+  const { rowWindow, isHeaderHidden, onScroll, onTrendLayout } = useRowWindow(
     evaluations?.length ?? 0,
     loadNextPage,
   );
-  const [patientToDelete, setPatientToDelete] = useState<PatientSummary | null>(null);
+  const [headerTranslateX] = useState(() => new Animated.Value(0));
   const [latest, ...earlierEvaluations] = evaluations ?? [];
 
   return (
@@ -48,20 +46,12 @@ function PatientDetail({ patientId }: { patientId: string }) {
       hasColumns
       onScroll={onScroll}
       header={
-        patient && (
-          <StackHeader title={patient.label} subtitle={describePatient(patient)}>
-            <IconButton
-              icon={TrashIcon}
-              label={t('deletePatient.action')}
-              onPress={() => setPatientToDelete(patient)}
-            />
-            <Button
-              variant="text"
-              label={t('actions.edit')}
-              onPress={() => navigation.navigate('PatientForm', { purpose: 'edit', patientId })}
-            />
-          </StackHeader>
-        )
+        <>
+          <PatientHeader patient={patient} />
+          {isHeaderHidden && evaluations && (
+            <PinnedTableHeader evaluations={evaluations} translateX={headerTranslateX} />
+          )}
+        </>
       }
       footer={
         <ButtonRow>
@@ -103,17 +93,11 @@ function PatientDetail({ patientId }: { patientId: string }) {
                 evaluations={evaluations}
                 ageYears={patient.ageYears}
                 rowWindow={rowWindow}
+                onColumnScroll={offset => headerTranslateX.setValue(-offset)}
               />
             </>
           </Columns>
         </Deferred>
-      )}
-      {patientToDelete && (
-        <DeletePatientDialog
-          patient={patientToDelete}
-          onDeleted={() => navigation.goBack()}
-          onCancel={() => setPatientToDelete(null)}
-        />
       )}
     </Screen>
   );

@@ -5,26 +5,13 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useSettings } from '../../hooks/useSettings';
 import type { Evaluation } from '../../types/records';
-import type { ReadoutId } from '../../types/wording';
 import { SPACING } from '../../utils/theme';
 import { formatDate, formatTime } from '../../utils/wording/dates';
 import { describeDiagnosis } from '../../utils/wording/diagnosis';
 import { createGasView } from '../../utils/wording/gasView';
 import { joinPhrases } from '../../utils/wording/phrases';
-import { formatReadouts, getColumnTitle, TABLE_COLUMNS } from '../../utils/wording/readouts';
-
-/** Each fits its longest valid value, with its arrow. */
-const COLUMN_WIDTHS: Record<ReadoutId, number> = {
-  pH: 64,
-  paco2: 62,
-  pao2: 62,
-  fio2: 48,
-  hco3: 62,
-  aa: 58,
-  pf: 60,
-  anionGap: 66,
-};
-const DISORDER_WIDTH = 280;
+import { formatReadouts, TABLE_COLUMNS } from '../../utils/wording/readouts';
+import { COLUMN_WIDTHS, DISORDER_WIDTH } from './tableColumns';
 
 interface RowProps {
   evaluation: Evaluation;
@@ -43,15 +30,6 @@ function useRow(evaluation: Evaluation, ageYears: number | null) {
   };
 }
 
-export function TimeHeader() {
-  const { t } = useTranslation();
-  return (
-    <Text preset="caption" color="textSecondary" style={[styles.header, styles.padded]}>
-      {t('table.time')}
-    </Text>
-  );
-}
-
 /** Stands for the whole row to a screen reader and the keyboard. */
 export function TimeCell({ evaluation, ageYears, today, style }: RowProps & { today: number }) {
   const { t } = useTranslation();
@@ -65,34 +43,13 @@ export function TimeCell({ evaluation, ageYears, today, style }: RowProps & { to
       testID="evaluation-time"
       aria-label={joinPhrases([`${time} ${date}`, ...values, headline, subheadline])}
       onPress={openResult}
-      style={[styles.time, styles.padded, style]}
+      style={[styles.time, style]}
     >
       <Text preset="detail">{time}</Text>
       <Text preset="caption" color="textSecondary">
         {date}
       </Text>
     </Touchable>
-  );
-}
-
-export function ValueHeaders({ fontScale }: { fontScale: number }) {
-  const { t } = useTranslation();
-  return (
-    <View style={[styles.row, styles.header]}>
-      {TABLE_COLUMNS.map(id => (
-        <Text
-          key={id}
-          preset="caption"
-          color="textSecondary"
-          style={[styles.number, { width: COLUMN_WIDTHS[id] * fontScale }]}
-        >
-          {getColumnTitle(id)}
-        </Text>
-      ))}
-      <Text preset="caption" color="textSecondary" style={styles.disorder}>
-        {t('working.primary.title')}
-      </Text>
-    </View>
   );
 }
 
@@ -131,9 +88,7 @@ export function ValueCells(props: RowProps & { fontScale: number }) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingVertical: 10 },
-  padded: { paddingHorizontal: SPACING.md },
-  time: { justifyContent: 'center' },
+  time: { justifyContent: 'center', paddingLeft: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center' },
   number: { textAlign: 'right', fontVariant: ['tabular-nums'] },
   disorder: { paddingLeft: SPACING.lg, paddingRight: SPACING.sm },

@@ -1,6 +1,7 @@
 import { startTransition, useEffect, useState } from 'react';
 import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
+import { SPACING } from '../../utils/theme';
 
 export interface RowWindow {
   rowHeight: number;
@@ -10,6 +11,7 @@ export interface RowWindow {
 }
 
 const ROW_HEIGHT = 54;
+const SECTION_HEADER_HEIGHT = 44;
 const ESTIMATED_TREND_HEIGHT = 400;
 
 /** The least height that the bars and the table's headings take from the window. */
@@ -27,10 +29,12 @@ export function useRowWindow(loadedRowCount: number, loadNextPage: () => void) {
   const { isWide, fontScale, windowHeight } = useLayout();
   const [trendHeight, setTrendHeight] = useState<number | null>(null);
   const [scrollOffset, setScrollOffset] = useState(0);
+  const [isHeaderHidden, setIsHeaderHidden] = useState(false);
 
   const rowHeight = Math.ceil(ROW_HEIGHT * Math.max(1, fontScale));
   const stepHeight = STEP_ROW_COUNT * rowHeight;
-  const tableOffset = scrollOffset - (isWide ? 0 : (trendHeight ?? ESTIMATED_TREND_HEIGHT));
+  const sectionTop = isWide ? 0 : (trendHeight ?? ESTIMATED_TREND_HEIGHT) + SPACING.md;
+  const tableOffset = scrollOffset - sectionTop;
   // The first render has the visible rows only.
   const overscan = trendHeight === null ? 0 : OVERSCAN_ROW_COUNT;
   const startIndex = Math.max(0, Math.floor(tableOffset / rowHeight) - STEP_ROW_COUNT - overscan);
@@ -47,8 +51,13 @@ export function useRowWindow(loadedRowCount: number, loadNextPage: () => void) {
   const rowWindow: RowWindow = { rowHeight, startIndex, endIndex };
   return {
     rowWindow,
-    onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
-      setScrollOffset(Math.ceil(nativeEvent.contentOffset.y / stepHeight) * stepHeight),
+    /** The table's column titles have scrolled off the screen. */
+    isHeaderHidden,
+    onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
+      const { y } = nativeEvent.contentOffset;
+      setScrollOffset(Math.ceil(y / stepHeight) * stepHeight);
+      setIsHeaderHidden(y > sectionTop + SECTION_HEADER_HEIGHT);
+    },
     onTrendLayout: ({ nativeEvent }: LayoutChangeEvent) => {
       // A screen that is covered by another reports a height of 0.
       const { height } = nativeEvent.layout;

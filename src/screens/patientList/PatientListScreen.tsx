@@ -47,6 +47,7 @@ export function PatientListScreen() {
           <PagedList
             testID="patient-list"
             query={patients}
+            search={search}
             ListEmptyComponent={<NoPatients isSearching />}
             renderItem={({ item }) => (
               <PatientRow patient={item} today={today} onDelete={setPatientToDelete} />

@@ -81,7 +81,7 @@ function Result({ gas, onEditValues }: { gas: Gas; onEditValues: () => void }) {
             previous={earlierEvaluations?.[0]}
             onLayout={onSummaryLayout}
           />
-          {isWide && <Causes result={view.result} />}
+          <Deferred>{isWide && <Causes result={view.result} />}</Deferred>
         </>
         <>
           <SegmentedControl

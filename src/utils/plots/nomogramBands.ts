@@ -22,13 +22,16 @@ export interface NomogramBand {
 const EDGE_POINT_COUNT = 18;
 const { hco3, paco2 } = NORMAL_RANGES;
 
-/** Each band runs from the edge of the normal range to where its disorder stops being seen. */
+/**
+ * Each band runs from the edge of the normal range to where its disorder stops being seen. Labels
+ * are placed in this order.
+ */
 export const NOMOGRAM_BANDS = [
   createMetabolicBand('metabolicAcidosis', [hco3.min, 2], [7.05, 32]),
   createRespiratoryBand('respiratoryAcidosis', 'acute', [paco2.max, 140], [7.03, 65]),
   createRespiratoryBand('respiratoryAcidosis', 'chronic', [paco2.max, 110], [7.5, 92]),
-  createMetabolicBand('metabolicAlkalosis', [hco3.max, 56], [7.68, 55]),
   createRespiratoryBand('respiratoryAlkalosis', 'acute', [paco2.min, 10], [7.69, 33]),
+  createMetabolicBand('metabolicAlkalosis', [hco3.max, 56], [7.68, 55]),
   createRespiratoryBand('respiratoryAlkalosis', 'chronic', [paco2.min, 15], [7.5, 8]),
 ];
 

@@ -95,8 +95,16 @@ function* generatePlacements(
   }
 }
 
-/** Lists the segments of the band's outline that are inside the frame, the preferred one first. */
-function listVisibleEdges({ polygon, labelPosition }: ProjectedBand, frame: Frame): Edge[] {
+function isFacing({ midpoint, outward }: Edge, target: Point): boolean {
+  const [x, y] = getDirection(midpoint, target);
+  return x * outward[0] + y * outward[1] > 0;
+}
+
+/**
+ * Lists the segments of the band's outline that are inside the frame, the preferred one first. A
+ * respiratory band offers only the side that faces away from its acute or chronic twin.
+ */
+function listVisibleEdges({ polygon, phase, labelPosition }: ProjectedBand, frame: Frame): Edge[] {
   const preferredCenter = frame.getPoint(...labelPosition);
   const outline = polygonArea(polygon) > 0 ? polygon : [...polygon].reverse();
   return outline
@@ -108,5 +116,6 @@ function listVisibleEdges({ polygon, labelPosition }: ProjectedBand, frame: Fram
       return { midpoint, outward, distance: getDistance(midpoint, preferredCenter) };
     })
     .filter(({ midpoint }) => isInside(createBox(midpoint, [0, 0]), frame.bounds))
+    .filter(edge => phase === 'metabolic' || isFacing(edge, preferredCenter))
     .sort((a, b) => a.distance - b.distance);
 }

@@ -10,7 +10,7 @@ export const PAGE = { width: 700, height: 960 };
 export const BLOCK_GAP = 14;
 export const HALF_WIDTH = 340;
 export const HEADING_HEIGHT = 38;
-export const WORKING_WIDTHS = [120, 150, 420] as const;
+export const WORKING_WIDTHS = [130, 150, 410] as const;
 
 const { text, textSecondary, primary, border } = LIGHT_PALETTE;
 

@@ -68,7 +68,7 @@ function createWorkingBlock({ title, value, finding, prompt, lines }: WorkingRow
       prompt ? 'secondary' : 'strong',
       outcomeWidth,
     ),
-    createParagraph(lines.join('. '), 'caption', linesWidth),
+    createParagraph(lines.join(' | '), 'caption', linesWidth),
   ];
   return alignBlocks(columns, 'working', 3);
 }

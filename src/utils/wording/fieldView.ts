@@ -52,8 +52,11 @@ function describeFieldHint(draft: Draft, field: FieldName): string {
       return t('fieldHints.seaLevel', { value: formatPressure(SEA_LEVEL_MMHG, unit) });
     case 'paco2':
       return formatPressureRange(NORMAL_RANGES.paco2, unit);
-    case 'pao2':
-      return t('fieldHints.onAir', { range: formatPressureRange(NORMAL_RANGES.pao2, unit) });
+    case 'pao2': {
+      // Beside an arrow the longer form would wrap, and move the controls below while typing.
+      const range = formatPressureRange(NORMAL_RANGES.pao2, unit);
+      return getFieldLevel(draft, field) === 'normal' ? t('fieldHints.onAir', { range }) : range;
+    }
     case 'fio2':
       return value === null ? t('fieldHints.fio2') : echoFio2(value, draft);
     default:
