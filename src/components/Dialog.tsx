@@ -28,10 +28,14 @@ interface Props {
  * iOS cannot present one dialog while another is still leaving.
  */
 export function Dialog(props: Props) {
-  const { title, message, error, children, hasList, action, cancelLabel, onCancel } = props;
+  const { title, message, error, children, hasList, action, cancelLabel } = props;
   const { t } = useTranslation();
   const { scrim } = usePalette();
   const insets = useSafeAreaInsets();
+  // A running write cannot be stopped, and closing would drop what follows its success or failure.
+  const onCancel = () => {
+    if (!action?.isBusy) props.onCancel();
+  };
   const content = (
     <ScalableText>
       {message !== undefined && <Text color="textSecondary">{message}</Text>}
@@ -74,6 +78,7 @@ export function Dialog(props: Props) {
                 <Button
                   variant="neutral"
                   label={cancelLabel ?? t('actions.cancel')}
+                  isDisabled={action?.isBusy}
                   onPress={onCancel}
                 />
                 {action && <Button {...action} />}

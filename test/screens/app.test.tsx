@@ -80,6 +80,19 @@ test('old PDFs are removed at launch, and by a delete from the screen reader', a
   expect(pdfExporter.deletePdfs).toHaveBeenCalledTimes(2);
 });
 
+test('a delete cannot be cancelled once it is being written', async () => {
+  const { repository } = await renderApp();
+  await openBed4();
+  fireEvent.press(await screen.findByRole('button', { name: 'Delete patient' }));
+  const releaseWrite = repository.blockNextWrite();
+  await pressByText('Delete');
+  expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
+  fireEvent(screen.getByText('Cancel'), 'requestClose');
+
+  await act(async () => releaseWrite());
+  expect(await screen.findByText('No patients yet')).toBeOnTheScreen();
+});
+
 test("Android's back button asks before it discards typed values", async () => {
   const listenerSpy = jest.spyOn(BackHandler, 'addEventListener');
   await renderApp();
