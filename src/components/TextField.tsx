@@ -12,13 +12,12 @@ interface LabelProps {
   caption?: string;
 }
 
-interface Props extends Omit<InputProps, 'onBlur'>, LabelProps {
+interface Props extends Omit<InputProps, 'onFocus' | 'onBlur'>, LabelProps {
   error?: string | null;
   warning?: string | null;
-  onBlur?: () => void;
 }
 
-export function TextField({ label, caption, error, warning, onBlur, ...inputProps }: Props) {
+export function TextField({ label, caption, error, warning, ...inputProps }: Props) {
   const { surface } = usePalette();
   const { frameStyle, setIsFocused } = useInputFrame(Boolean(error), 'border');
 
@@ -28,10 +27,7 @@ export function TextField({ label, caption, error, warning, onBlur, ...inputProp
       <Input
         aria-label={label}
         onFocus={() => setIsFocused(true)}
-        onBlur={() => {
-          setIsFocused(false);
-          onBlur?.();
-        }}
+        onBlur={() => setIsFocused(false)}
         style={[styles.input, frameStyle, { backgroundColor: surface }]}
         {...inputProps}
       />

@@ -24,7 +24,6 @@ export function useWindowLayout() {
     isCompact: contentWidth / fontScale < COMPACT_WIDTH,
     fontScale,
     windowHeight: height,
-    contentWidth,
     /** The width of each child of `Columns`. */
     columnWidth: isWide ? (twoColumnWidth - SPACING.lg) / 2 : contentWidth,
   };

@@ -8,7 +8,7 @@ import type { Patient } from '../../types/records';
 import { GAP_FIELD_NAMES } from '../../utils/entry/fieldRules';
 import { findUnitMismatch } from '../../utils/entry/unitMismatch';
 import { validateEntry } from '../../utils/entry/validateEntry';
-import { appendUnit } from '../../utils/wording/phrases';
+import { describeAge } from '../../utils/wording/patients';
 import { ListCard } from '../Card';
 import { ListRow } from '../ListRow';
 import { Screen } from '../Screen';
@@ -67,14 +67,7 @@ export function EvaluationForm(props: Props) {
         <FieldGroup fields={GAP_FIELD_NAMES} />
         <ListCard>
           {patient ? (
-            <ListRow
-              label={t('entry.patientAge')}
-              value={
-                patient.ageYears === null
-                  ? t('entry.notRecorded')
-                  : appendUnit(String(patient.ageYears), 'years')
-              }
-            />
+            <ListRow label={t('entry.patientAge')} value={describeAge(patient)} />
           ) : (
             <NumberRow field="age" />
           )}

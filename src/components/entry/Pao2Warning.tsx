@@ -1,7 +1,6 @@
 import { findUnitMismatch } from '../../utils/entry/unitMismatch';
 import { readValidFields } from '../../utils/entry/validateEntry';
 import { describeImplausiblePao2 } from '../../utils/wording/gasExchangeWorking';
-import { createGasView } from '../../utils/wording/gasView';
 import { Notice } from '../Notice';
 import { useEntry } from './EntryContext';
 
@@ -9,6 +8,6 @@ import { useEntry } from './EntryContext';
 export function Pao2Warning() {
   const { draft } = useEntry();
   const input = findUnitMismatch(draft) ? null : readValidFields(draft);
-  const message = input && describeImplausiblePao2(createGasView(input, null, draft.unit));
+  const message = input && describeImplausiblePao2(input, draft.unit);
   return message ? <Notice kind="warning" message={message} /> : null;
 }

@@ -6,11 +6,12 @@ import { TextField } from '../../components/TextField';
 import { useDeleteAll } from '../../hooks/recordMutations';
 import { useResetDraft } from '../../hooks/useDraft';
 
-/** A fresh navigation state, open on Settings. Resetting to it unmounts every other screen. */
 const SETTINGS_TAB = {
   name: 'SettingsTab',
   state: { routes: [{ name: 'Settings', params: { didDeleteAll: true } }] },
 };
+
+/** A fresh navigation state, open on Settings. Resetting to it unmounts every other screen. */
 const STATE_AFTER_DELETE = { routes: [{ name: 'Tabs', state: { routes: [SETTINGS_TAB] } }] };
 
 export function DeleteAllDialog({ onCancel }: { onCancel: () => void }) {

@@ -3,7 +3,7 @@ import type { Block, ReportRow, Section } from '../../types/report';
 import { t } from '../i18n';
 import { CAUSE_LISTS } from '../wording/causeLists';
 import { createParagraph, pairBlocks, stackBlocks } from './html';
-import { HALF_WIDTH } from './styles';
+import { HALF_WIDTH, INDENT } from './styles';
 
 /** Prints each list once, however many rows flag its disorder. The latest row's lists are first. */
 export function createCauseSections(rows: ReportRow[]): Section[] {
@@ -28,7 +28,7 @@ function createCauseBlock(listId: CauseListId): Block {
     createParagraph(hint, 'caption', HALF_WIDTH),
     ...causes.map(({ name, examples }) => {
       const text = examples ? `${name} (${examples})` : name;
-      return stackBlocks([createParagraph(text, 'body', HALF_WIDTH - 14)], 'cause body');
+      return stackBlocks([createParagraph(text, 'body', HALF_WIDTH - INDENT)], 'cause body');
     }),
   ]);
 }

@@ -3,10 +3,10 @@ import type { Block, ReportRequest } from '../../types/report';
 import { t } from '../i18n';
 import { buildLogoSvg } from '../logo';
 import { formatFullDate, formatFullDateTime } from '../wording/dates';
-import { identifyPatient } from '../wording/patients';
-import { appendUnit, compact } from '../wording/phrases';
+import { describeAge, identifyPatient } from '../wording/patients';
+import { compact } from '../wording/phrases';
 import { alignBlocks, createParagraph, stackBlocks } from './html';
-import { HALF_WIDTH, PAGE } from './styles';
+import { HALF_WIDTH, HEADER_LABEL_WIDTH, PAGE } from './styles';
 
 const LOGO_SIZE = 18;
 
@@ -17,7 +17,7 @@ export function createPageHeader(patient: Patient): Block {
     height: LOGO_SIZE,
   };
   return alignBlocks(
-    [createParagraph(identifyPatient(patient), 'heading', 600), brand],
+    [createParagraph(identifyPatient(patient), 'heading', HEADER_LABEL_WIDTH), brand],
     'pageHeader',
     10,
   );
@@ -36,15 +36,12 @@ export function createPageFooter(exportedAt: Date, pageNumber: number, pageCount
 
 /** The patient's header, at the top of the first page. */
 export function createCover({ patient, evaluations, totalCount, unit }: ReportRequest): Block {
-  const { ageYears, sex } = patient;
+  const { sex } = patient;
   const dates = compact([evaluations[0], evaluations.at(-1)]).map(({ sampledAt }) =>
     formatFullDate(sampledAt),
   );
   const facts = [
-    [
-      t('fields.age'),
-      ageYears === null ? t('entry.notRecorded') : appendUnit(String(ageYears), 'years'),
-    ],
+    [t('fields.age'), describeAge(patient)],
     [t('patientForm.sex'), sex ? t(`patient.sexes.${sex}`) : t('entry.notRecorded')],
     [t('table.title'), t('report.rowCount', { rowCount: evaluations.length, totalCount })],
     [t('report.period'), [...new Set(dates)].join(' – ')],

@@ -9,6 +9,8 @@ export const PAGE = { width: 700, height: 960 };
 
 export const BLOCK_GAP = 14;
 export const HALF_WIDTH = 340;
+export const HEADER_LABEL_WIDTH = 600;
+export const INDENT = 14;
 export const HEADING_HEIGHT = 38;
 export const WORKING_WIDTHS = [130, 150, 410] as const;
 
@@ -44,7 +46,7 @@ export function buildStyleSheet(): string {
     .page { position: relative; width: ${PAGE.width}px; height: ${PAGE.height}px; margin: 0 auto; }
     .page + .page { page-break-before: always; }
     .pageHeader, .pageFooter, .pair, .facts, .working { display: grid; justify-content: space-between; }
-    .pageHeader { grid-template-columns: 600px auto; padding-bottom: 8px; border-bottom: 2px solid ${primary}; }
+    .pageHeader { grid-template-columns: ${HEADER_LABEL_WIDTH}px auto; padding-bottom: 8px; border-bottom: 2px solid ${primary}; }
     .brand { display: flex; align-items: center; gap: 6px; }
     .pageFooter { grid-template-columns: auto auto; position: absolute; bottom: 0; width: 100%; padding-top: 6px; border-top: 1px solid ${border}; }
     .pageFooter > :last-child { text-align: right; }
@@ -54,13 +56,13 @@ export function buildStyleSheet(): string {
     .facts { grid-template-columns: repeat(5, auto); padding-top: 10px; }
     .pair { grid-template-columns: ${HALF_WIDTH}px ${HALF_WIDTH}px; padding-bottom: ${BLOCK_GAP}px; }
     .figure svg { margin-top: 6px; }
-    .cause { display: list-item; margin-left: 14px; }
+    .cause { display: list-item; margin-left: ${INDENT}px; }
 
     table { width: 100%; table-layout: fixed; border-spacing: 0; margin-bottom: 4px; }
     th, td { padding: 3px 0; border-bottom: 1px solid ${border}; text-align: left; vertical-align: top; }
     th { border-color: ${textSecondary}; }
     .number { text-align: right; white-space: nowrap; }
-    tr > :last-child { padding-left: 14px; }
+    tr > :last-child { padding-left: ${INDENT}px; }
 
     .evaluation { padding: 8px 0 10px; border-top: 1px solid ${textSecondary}; }
     .evaluationSummary { padding-bottom: 4px; }

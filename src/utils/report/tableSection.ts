@@ -6,10 +6,10 @@ import { listDisorderFindings } from '../wording/findings';
 import { joinPhrases, preventWrapping } from '../wording/phrases';
 import { formatReadouts, getColumnTitle, TABLE_COLUMNS } from '../wording/readouts';
 import { createParagraph, escapeHtml } from './html';
-import { PAGE, TEXT_STYLES } from './styles';
+import { INDENT, PAGE, TEXT_STYLES } from './styles';
 
 const COLUMN_WIDTHS = [26, 104, ...TABLE_COLUMNS.map(id => (id === 'fio2' ? 38 : 46))];
-const FINDINGS_WIDTH = COLUMN_WIDTHS.reduce((rest, width) => rest - width, PAGE.width - 14);
+const FINDINGS_WIDTH = COLUMN_WIDTHS.reduce((rest, width) => rest - width, PAGE.width - INDENT);
 
 /** The padding and border of a table row. */
 const ROW_EXTRA_HEIGHT = 7;

@@ -1,13 +1,15 @@
-import type { GasExchangeStep, PfCategory } from '../../types/bloodGas';
+import type { BloodGasInput, GasExchangeStep, PfCategory } from '../../types/bloodGas';
 import type { PressureUnit } from '../../types/records';
 import type { Finding, GasView, WorkingRow } from '../../types/wording';
 import { RESPIRATORY_QUOTIENT, WATER_VAPOUR_MMHG } from '../bloodGas/formulas';
+import { assessGasExchange } from '../bloodGas/gasExchange';
 import {
   AA_THRESHOLDS_WITHOUT_AGE,
   NORMAL_RANGES,
   PAO2_THRESHOLDS,
   PF_RANGES,
 } from '../bloodGas/thresholds';
+import { formatFieldValue } from '../entry/fieldText';
 import { t } from '../i18n';
 import { formatPrecisePressure, formatPressure, formatPressureRange } from '../units';
 import { appendUnit, compact, convertFormula, formatPressureWithUnit } from './phrases';
@@ -25,10 +27,9 @@ export function describeGasExchangeWorking(view: GasView): WorkingRow[] {
 }
 
 /** Returns the warning for a PaO2 above PAO2, or null. */
-export function describeImplausiblePao2(view: GasView): string | null {
-  const step = view.result.steps.gasExchange;
-  if (step?.aaVerdict !== 'implausible') return null;
-  return t('working.aa.implausible', { fio2: formatInput('fio2', view) });
+export function describeImplausiblePao2(input: BloodGasInput, unit: PressureUnit): string | null {
+  if (assessGasExchange(input)?.aaVerdict !== 'implausible') return null;
+  return t('working.aa.implausible', { fio2: formatFieldValue('fio2', input.fio2, unit) });
 }
 
 function describeAaGradient(step: GasExchangeStep, view: GasView): WorkingRow {
